@@ -1,0 +1,28 @@
+const path = require('node:path');
+
+const gestureHandlerSource = path.join(
+  path.dirname(require.resolve('react-native-gesture-handler/package.json')),
+  'src',
+);
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    // ReanimatedSwipeable's worklets compile only from source, and all three must share one instance.
+    moduleNameMapper: {
+      '^react-native-gesture-handler$': gestureHandlerSource,
+      '^react-native-gesture-handler/jest-utils$': `${gestureHandlerSource}/jestUtils`,
+      '^react-native-gesture-handler/ReanimatedSwipeable$': `${gestureHandlerSource}/components/ReanimatedSwipeable`,
+    },
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first render of the routes transforms the whole app when the cache is cold.
+  testTimeout: 120_000,
+};
