@@ -1,0 +1,4 @@
+import 'tsx/cjs';
+import { createBaseConfig } from './config/baseConfig';
+
+export default createBaseConfig('.');
