@@ -1,0 +1,86 @@
+import { Mutex } from 'async-mutex';
+import { IDLE_TIMEOUT_MS } from '../../services/idleTimeout';
+import type { MatchDetail } from '../../services/match/matchDetail';
+import { collectUnsavedMatches } from '../../services/match/workoutCommands';
+import type { Services } from '../../services/services';
+import { findRecordingWorkout } from '../../services/workout/workoutState';
+import type { Stores } from '../stores';
+import { createLiveWorkout } from './liveWorkout';
+import { getVersionKey } from './workoutKey';
+import { createWorkoutSaver } from './workoutSaver';
+
+/** Changes when the recorder has something to do, and so not with an ordinary rally. */
+function getSyncSignature(match: MatchDetail | null): string {
+  const workouts = match?.workouts ?? [];
+  return workouts
+    .map((workout) => `${getVersionKey(workout)} ${workout.saveStatus} ${workout.pausedAt}`)
+    .join();
+}
+
+/**
+ * Drives the recorder to match the workouts in the database, now and after each change. Scoring
+ * only writes rows, so it never waits for the recorder. Returns a function that stops the sync.
+ */
+export function startWorkoutSync(services: Services, stores: Stores): () => void {
+  const { workoutRecorder, keepAwake, clock } = services;
+  const { database, matchStore, messageStore } = stores;
+  const liveWorkout = createLiveWorkout(workoutRecorder, stores);
+  const beginSave = createWorkoutSaver(workoutRecorder, stores, liveWorkout, requestSync);
+  const mutex = new Mutex();
+  let idleTimer: ReturnType<typeof setTimeout> | undefined;
+  let isRecording = false;
+  let isStopped = false;
+
+  async function syncWorkouts(): Promise<void> {
+    if (isStopped) return;
+    const commit = database.transact((sql) => collectUnsavedMatches(sql, clock.now()));
+    const matches = (await messageStore.getState().reportFailure('changeNotSaved', commit)) ?? [];
+    const currentMatch = matches.find(({ id }) => id === matchStore.getState().currentMatch?.id);
+    if (currentMatch) matchStore.setState({ currentMatch });
+
+    for (const match of matches) {
+      for (const workout of match.workouts) {
+        const { saveStatus } = workout;
+        if (saveStatus === 'pending' || saveStatus === 'failed') await beginSave(workout, match);
+        if (saveStatus === 'recording') await liveWorkout.mirrorWorkout(workout, match.sport);
+      }
+    }
+  }
+
+  function requestSync(): void {
+    void mutex.runExclusive(syncWorkouts);
+  }
+
+  /** Keeps the screen on and the idle timer running for as long as a workout records. */
+  function trackRecording(match: MatchDetail | null): void {
+    const workout = findRecordingWorkout(match?.workouts ?? []);
+    if (workout && !isRecording) keepAwake.acquire('workout');
+    if (!workout && isRecording) keepAwake.release('workout');
+    isRecording = workout !== undefined;
+
+    clearTimeout(idleTimer);
+    if (workout) {
+      const remainingMs = workout.lastActivityAt + IDLE_TIMEOUT_MS - clock.now();
+      idleTimer = setTimeout(requestSync, remainingMs + 1);
+    }
+  }
+
+  const unsubscribe = matchStore.subscribe(({ currentMatch }, previousState) => {
+    trackRecording(currentMatch);
+    const workout = findRecordingWorkout(currentMatch?.workouts ?? []);
+    const previousWorkout = findRecordingWorkout(previousState.currentMatch?.workouts ?? []);
+    if (workout && workout.lastActivityAt !== previousWorkout?.lastActivityAt) {
+      liveWorkout.reportActivity(workout);
+    }
+    if (getSyncSignature(currentMatch) !== getSyncSignature(previousState.currentMatch))
+      requestSync();
+  });
+  trackRecording(matchStore.getState().currentMatch);
+  requestSync();
+
+  return () => {
+    isStopped = true;
+    unsubscribe();
+    trackRecording(null);
+  };
+}

@@ -1,0 +1,61 @@
+import type { Workout } from '../../services/database/workoutTable';
+import type { MatchDetail } from '../../services/match/matchDetail';
+import { storeSaveResult, storeSaveStatus } from '../../services/match/workoutCommands';
+import type { EndedWorkout, WorkoutRecorder } from '../../services/workout/workoutRecorder';
+import { containsPlay, toEndedWorkout } from '../../services/workout/workoutState';
+import type { Stores } from '../stores';
+import { type LiveWorkout, ignoreFailure } from './liveWorkout';
+import { getVersionKey, getWorkoutKey } from './workoutKey';
+
+/** Resolves once the recorder has the request; the save itself continues in the background. */
+export type BeginSave = (workout: Workout, match: MatchDetail) => Promise<void>;
+
+/** Each version of a workout gets one attempt per launch. `onSettled` follows each attempt. */
+export function createWorkoutSaver(
+  recorder: WorkoutRecorder,
+  stores: Stores,
+  liveWorkout: LiveWorkout,
+  onSettled: () => void,
+): BeginSave {
+  const { runCommand } = stores.matchStore.getState();
+  const attemptedVersionKeys = new Set<string>();
+  const inFlightWorkoutKeys = new Set<string>();
+
+  async function saveWorkout(workout: Workout, endedWorkout: EndedWorkout): Promise<void> {
+    try {
+      const metrics = await recorder.finish(endedWorkout);
+      await runCommand('changeNotSaved', (sql) =>
+        storeSaveResult(sql, workout, endedWorkout, metrics),
+      );
+      await stores.historyStore.getState().refreshHistory();
+    } catch (error) {
+      console.warn('The workout was not saved', error);
+      // A retry at launch fails silently, because the player was told the first time.
+      if (workout.saveStatus === 'failed') return;
+      stores.messageStore.getState().showMessage('workoutSaveFailed');
+      await runCommand('workoutSaveFailed', (sql) => storeSaveStatus(sql, workout, 'failed'));
+    }
+  }
+
+  return async (workout, match) => {
+    const workoutKey = getWorkoutKey(workout);
+    const versionKey = getVersionKey(workout);
+    // A later version waits for the one in flight, whose result it builds on.
+    if (attemptedVersionKeys.has(versionKey) || inFlightWorkoutKeys.has(workoutKey)) return;
+    attemptedVersionKeys.add(versionKey);
+
+    if (!containsPlay(workout, match.events)) {
+      ignoreFailure(recorder.discard());
+      await runCommand('changeNotSaved', (sql) => storeSaveStatus(sql, workout, 'skipped'));
+      return;
+    }
+
+    const workoutId = workout.workoutId ?? (await liveWorkout.startRecorder(workout, match.sport));
+    if (!workoutId) return;
+    inFlightWorkoutKeys.add(workoutKey);
+    void saveWorkout(workout, toEndedWorkout(workout, workoutId, match.sport)).finally(() => {
+      inFlightWorkoutKeys.delete(workoutKey);
+      onSettled();
+    });
+  };
+}
