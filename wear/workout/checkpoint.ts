@@ -1,0 +1,49 @@
+import {
+  combineMeasurements,
+  getActiveDurationMs,
+} from '../../src/services/workout/workoutMetrics';
+import type {
+  EndedWorkout,
+  TimeInterval,
+  WorkoutMetrics,
+} from '../../src/services/workout/workoutRecorder';
+import type { ExerciseTotals } from '../modules/health-services/types';
+
+/** The totals of one exercise from its `start` to `end`. A workout can span several exercises. */
+export interface Checkpoint extends TimeInterval {
+  readonly workoutId: string;
+  readonly metrics: WorkoutMetrics;
+}
+
+/** Moves `checkpoint` to `end`. A total that is missing or 0 keeps its earlier value. */
+export function advanceCheckpoint(
+  checkpoint: Checkpoint,
+  totals: ExerciseTotals,
+  end: number,
+): Checkpoint {
+  const metrics = {
+    heartRateAvg: roundReading(totals.heartRateAvg) ?? checkpoint.metrics.heartRateAvg,
+    calories: roundReading(totals.calories) ?? checkpoint.metrics.calories,
+  };
+  return { ...checkpoint, end, metrics };
+}
+
+/** Combines the `checkpoints` of `workout` with its result from before an undone win. */
+export function getWorkoutMetrics(
+  workout: EndedWorkout,
+  checkpoints: readonly Checkpoint[],
+): WorkoutMetrics {
+  const { workoutId, interval, pauses, previousResult } = workout;
+  const parts = [
+    ...(previousResult ? [{ start: interval.start, ...previousResult }] : []),
+    ...checkpoints.filter((checkpoint) => checkpoint.workoutId === workoutId),
+  ];
+  return combineMeasurements(
+    parts.map((part) => ({ metrics: part.metrics, durationMs: getActiveDurationMs(part, pauses) })),
+  );
+}
+
+function roundReading(value: number | null): number | null {
+  const rounded = Math.round(value ?? 0);
+  return rounded > 0 ? rounded : null;
+}
