@@ -1,6 +1,12 @@
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { type NativePlatform, type ProjectPath, runExpo, withTemporaryDirectory } from './expoCli';
+import {
+  type NativePlatform,
+  type ProjectPath,
+  ROOT_DIRECTORY,
+  runExpo,
+  withTemporaryDirectory,
+} from './expoCli';
 
 export interface ExportedBundle {
   readonly bytecodeBytes: number;
@@ -19,15 +25,10 @@ export function exportBundle(
   platform: NativePlatform,
 ): Promise<ExportedBundle> {
   return withTemporaryDirectory(async (outputDirectory) => {
-    await runExpo([
-      'export',
-      projectPath,
-      '--platform',
-      platform,
-      '--source-maps',
-      '--output-dir',
-      outputDirectory,
-    ]);
+    await runExpo(
+      ['export', '--platform', platform, '--output-dir', outputDirectory, '--source-maps'],
+      path.join(ROOT_DIRECTORY, projectPath),
+    );
     const readJson = (filePath: string) =>
       JSON.parse(readFileSync(path.join(outputDirectory, filePath), 'utf8'));
     const getSize = (filePath: string) => statSync(path.join(outputDirectory, filePath)).size;
