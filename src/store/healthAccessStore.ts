@@ -68,11 +68,13 @@ export function createHealthAccessStore(
       requestPermission: () => mutex.runExclusive(() => resolvePermission(true)),
       resetRefusal: () => set({ wasRecordingRefused: false }),
 
-      async setRecordWorkout(recordWorkout) {
-        get().resetRefusal();
-        await changeSettings({ recordWorkout });
-        if (recordWorkout) await get().requestPermission();
-      },
+      // Exclusive as a whole, so that no check turns the toggle off again before the prompt.
+      setRecordWorkout: (recordWorkout) =>
+        mutex.runExclusive(async () => {
+          get().resetRefusal();
+          await changeSettings({ recordWorkout });
+          if (recordWorkout) await resolvePermission(true);
+        }),
 
       async openSystemSettings() {
         await messageStore.getState().reportFailure('settingsNotOpened', recorder.openSettings());

@@ -2,13 +2,14 @@ import { type StoreApi, createStore } from 'zustand/vanilla';
 import type { ScoringEvent } from '../scoring';
 import type { Sql } from '../services/database/connection';
 import type { Database } from '../services/database/database';
+import { selectMatchRow } from '../services/database/matchTable';
 import {
   type MatchSetup,
   abandonMatch,
   dismissSummary,
   startMatch,
 } from '../services/match/lifecycleCommands';
-import { type MatchDetail, loadMatch } from '../services/match/matchDetail';
+import { type MatchDetail, loadMatch, loadMatchRow } from '../services/match/matchDetail';
 import { appendEvent, undoEvent, undoWin } from '../services/match/scoringCommands';
 import { storePaused } from '../services/match/workoutCommands';
 import type { Services } from '../services/services';
@@ -16,6 +17,7 @@ import type { MessageCode, MessageStore } from './messageStore';
 import type { SettingsStore } from './settingsStore';
 
 export type MatchCommand = (sql: Sql) => Promise<MatchDetail | null>;
+type ScoringCommand = (sql: Sql, match: MatchDetail) => Promise<MatchDetail | null>;
 
 /** No action rejects: a failed write changes nothing and shows a message. */
 export interface MatchStoreState {
@@ -63,13 +65,18 @@ export function createMatchStore(
       return runCommand(failureCode, command);
     }
 
-    async function runWithHaptic(
+    async function runScoringCommand(
+      matchId: string,
       failureCode: MessageCode,
       playHaptic: () => void,
-      command: MatchCommand,
+      command: ScoringCommand,
     ) {
-      const match = await runPlayerCommand(failureCode, command);
-      if (match && settingsStore.getState().settings.hapticsOn) playHaptic();
+      const changedMatch = await runPlayerCommand(failureCode, async (sql) => {
+        const row = await selectMatchRow(sql, matchId);
+        const match = row && (await loadMatchRow(sql, row, get().currentMatch));
+        return match && command(sql, match);
+      });
+      if (changedMatch && settingsStore.getState().settings.hapticsOn) playHaptic();
     }
 
     return {
@@ -90,19 +97,19 @@ export function createMatchStore(
       appendEvent(matchId, scoringEvent) {
         const event = { ...scoringEvent, at: clock.now() };
         const failureCode = event.kind === 'point' ? 'pointNotSaved' : 'changeNotSaved';
-        return runWithHaptic(failureCode, haptics.playPoint, (sql) =>
-          appendEvent(sql, matchId, generateId(), event),
+        return runScoringCommand(matchId, failureCode, haptics.playPoint, (sql, match) =>
+          appendEvent(sql, match, generateId(), event),
         );
       },
 
       undoEvent: (matchId) =>
-        runWithHaptic('undoNotSaved', haptics.playUndo, (sql) =>
-          undoEvent(sql, matchId, clock.now()),
+        runScoringCommand(matchId, 'undoNotSaved', haptics.playUndo, (sql, match) =>
+          undoEvent(sql, match, clock.now()),
         ),
 
       undoWin: (matchId) =>
-        runWithHaptic('undoNotSaved', haptics.playUndo, (sql) =>
-          undoWin(sql, matchId, clock.now()),
+        runScoringCommand(matchId, 'undoNotSaved', haptics.playUndo, (sql, match) =>
+          undoWin(sql, match, clock.now()),
         ),
 
       async abandonMatch(matchId) {

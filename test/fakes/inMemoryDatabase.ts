@@ -9,6 +9,8 @@ export interface InMemoryDatabase {
   openConnection(): Promise<SqlConnection>;
   /** Makes the statements for which `shouldFail` returns true throw instead of running. */
   setFailure(shouldFail: ((source: string) => boolean) | null): void;
+  /** Makes one statement throw: the one at `index`, counted from 0 at the next statement. */
+  failStatementAt(index: number): void;
   /** Runs `source` outside the app, unlogged. */
   query<Row>(source: string, params?: SqlValue[]): Row[];
   exportFile(): Uint8Array;
@@ -69,13 +71,17 @@ export async function createInMemoryDatabase(file?: Uint8Array): Promise<InMemor
   return {
     statements,
     async openConnection() {
-      // Exporting reopens the file, which drops an open transaction and resets the pragmas.
-      sqlite.export();
+      // The savepoint makes the rollback valid whether or not a transaction was left open.
+      sqlite.exec('SAVEPOINT reopening; ROLLBACK; PRAGMA foreign_keys = OFF');
       liveConnection = createConnection();
       return liveConnection;
     },
     setFailure(predicate) {
       shouldFail = predicate;
+    },
+    failStatementAt(index) {
+      const failingLength = statements.length + index + 1;
+      shouldFail = () => statements.length === failingLength;
     },
     query: (source, params = []) => selectRows(sqlite, source, params),
     exportFile: () => sqlite.export(),

@@ -18,7 +18,7 @@ function parseEvent([kind, value, at]: EventTuple): PointEvent | null {
 
 /** Returns `null` when an event holds a value that this release cannot interpret. */
 export async function selectEvents(sql: Sql, matchId: string): Promise<PointEvent[] | null> {
-  // Every tap reads all events, and one JSON value leaves SQLite faster than a row for each.
+  // One JSON value leaves SQLite faster than a row for each event.
   const row = await sql.getFirstAsync<{ events: string }>(
     `SELECT json_group_array(json_array(kind, coalesce(side, serve_side), at) ORDER BY seq) AS events
      FROM point_events WHERE match_id = ?`,

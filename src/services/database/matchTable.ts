@@ -23,6 +23,8 @@ const matchSchema = v.object({
   workoutId: v.nullable(v.string()),
   heartRateAvg: v.nullable(v.number()),
   calories: v.nullable(v.number()),
+  /** Rises with each change to the events, so that equal revisions have equal events. */
+  eventRevision: v.number(),
 });
 
 /** Times are Unix times in milliseconds. */
@@ -40,7 +42,8 @@ const SELECT_MATCHES = `
   SELECT id, sport, rule_version AS ruleVersion, best_of AS bestOf, first_server AS firstServer,
     status, started_at AS startedAt, ended_at AS endedAt, winner,
     summary_dismissed_at AS summaryDismissedAt, record_workout AS recordWorkout,
-    workout_id AS workoutId, heart_rate_avg AS heartRateAvg, calories, score_state AS scoreState
+    workout_id AS workoutId, heart_rate_avg AS heartRateAvg, calories, score_state AS scoreState,
+    event_revision AS eventRevision
   FROM matches`;
 
 /** Returns `null` when `row` holds a value that this release cannot interpret. */
@@ -88,7 +91,7 @@ export async function updateMatch(sql: Sql, match: Match, score: ScoreState): Pr
   await sql.runAsync(
     `UPDATE matches
      SET status = ?, ended_at = ?, winner = ?, record_workout = ?, workout_id = ?,
-       heart_rate_avg = ?, calories = ?, score_state = ?
+       heart_rate_avg = ?, calories = ?, score_state = ?, event_revision = ?
      WHERE id = ?`,
     [
       match.status,
@@ -99,6 +102,7 @@ export async function updateMatch(sql: Sql, match: Match, score: ScoreState): Pr
       match.heartRateAvg,
       match.calories,
       JSON.stringify(score),
+      match.eventRevision,
       match.id,
     ],
   );

@@ -23,6 +23,7 @@ const MIGRATIONS: readonly string[] = [
      heart_rate_avg INTEGER,
      calories REAL,
      score_state TEXT NOT NULL,
+     event_revision INTEGER NOT NULL DEFAULT 0,
      CHECK ((status = 'active') = (ended_at IS NULL)),
      CHECK ((status = 'finished') = (winner IS NOT NULL)),
      CHECK (status != 'active' OR summary_dismissed_at IS NULL)

@@ -29,8 +29,8 @@ const workoutSchema = v.object({
 /** Times are Unix times in milliseconds. */
 export type Workout = Readonly<v.InferOutput<typeof workoutSchema>>;
 
-/** Returns `null` when a workout holds a value that this release cannot interpret. */
-export async function selectWorkouts(sql: Sql, matchId: string): Promise<Workout[] | null> {
+/** Leaves out a workout that this release cannot interpret, so that its match stays playable. */
+export async function selectWorkouts(sql: Sql, matchId: string): Promise<Workout[]> {
   const rows = await sql.getAllAsync(
     `SELECT match_id AS matchId, seq, workout_id AS workoutId, started_at AS startedAt,
        last_activity_at AS lastActivityAt, pauses, paused_at AS pausedAt, save_status AS saveStatus,
@@ -39,7 +39,7 @@ export async function selectWorkouts(sql: Sql, matchId: string): Promise<Workout
      FROM workouts WHERE match_id = ? ORDER BY seq`,
     [matchId],
   );
-  return parseOrNull(v.array(workoutSchema), rows);
+  return rows.flatMap((row) => parseOrNull(workoutSchema, row) ?? []);
 }
 
 /** Returns the matches with a workout that is recording or still to be saved, oldest first. */

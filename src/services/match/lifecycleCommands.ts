@@ -52,6 +52,7 @@ export async function startMatch(
     workoutId: null,
     heartRateAvg: null,
     calories: null,
+    eventRevision: 0,
   };
   const workout = settings.recordWorkout ? createWorkout(matchId, 1, now) : null;
   const match = replayMatch(newMatch, [], workout ? [workout] : []);

@@ -36,12 +36,23 @@ export function replayMatch(
   return { ...match, events, state, score: getScoreState(state), workouts };
 }
 
-/** Returns `null` when the match, or one of its events or workouts, cannot be interpreted. */
-export async function loadMatchRow(sql: Sql, row: MatchRow): Promise<MatchDetail | null> {
+/**
+ * Returns `null` when the match or one of its events cannot be interpreted. `knownMatch` is any
+ * committed state; while it has the stored events, they are neither read nor replayed again.
+ */
+export async function loadMatchRow(
+  sql: Sql,
+  row: MatchRow,
+  knownMatch?: MatchDetail | null,
+): Promise<MatchDetail | null> {
   const match = parseMatch(row);
-  const events = await selectEvents(sql, row.id);
-  const workouts = await selectWorkouts(sql, row.id);
-  return match && events && workouts && replayMatch(match, events, workouts);
+  if (!match) return null;
+  const workouts = await selectWorkouts(sql, match.id);
+  if (knownMatch?.id === match.id && knownMatch.eventRevision === match.eventRevision) {
+    return { ...knownMatch, ...match, workouts };
+  }
+  const events = await selectEvents(sql, match.id);
+  return events && replayMatch(match, events, workouts);
 }
 
 /** Returns `null` for an unknown or unreadable match. */

@@ -2,10 +2,10 @@ import { applyEvent, getScoreState } from '../../scoring';
 import type { Sql } from '../database/connection';
 import { type PointEvent, deleteLastEvent, insertEvent } from '../database/eventTable';
 import { applyActivity } from '../workout/workoutState';
-import { type MatchDetail, loadMatch, replayMatch, storeMatch } from './matchDetail';
+import { type MatchDetail, replayMatch, storeMatch } from './matchDetail';
 
-// Each command runs inside one transaction and checks there that it still applies, because it may
-// have waited behind others. It returns the changed match, or `null` when it changed nothing.
+// Each command takes the match as loaded in its own transaction and checks that it still applies,
+// because it may have waited behind others. It returns the changed match, or `null` for no change.
 
 function storeScore(
   sql: Sql,
@@ -19,6 +19,7 @@ function storeScore(
     winner,
     status: winner ? 'finished' : 'active',
     endedAt: winner ? now : null,
+    eventRevision: previous.eventRevision + 1,
   };
   return storeMatch(
     sql,
@@ -29,16 +30,15 @@ function storeScore(
 
 export async function appendEvent(
   sql: Sql,
-  matchId: string,
+  match: MatchDetail,
   eventId: string,
   event: PointEvent,
 ): Promise<MatchDetail | null> {
-  const match = await loadMatch(sql, matchId);
-  if (match?.status !== 'active') return null;
+  if (match.status !== 'active') return null;
   const state = applyEvent(match.state, event);
   if (state === match.state) return null;
 
-  await insertEvent(sql, matchId, eventId, event);
+  await insertEvent(sql, match.id, eventId, event);
   const rescored = {
     ...match,
     events: [...match.events, event],
@@ -60,16 +60,18 @@ async function removeLastEvent(sql: Sql, match: MatchDetail, now: number): Promi
 /** Also undoes a winning rally, which can commit while this command waits. */
 export async function undoEvent(
   sql: Sql,
-  matchId: string,
+  match: MatchDetail,
   now: number,
 ): Promise<MatchDetail | null> {
-  const match = await loadMatch(sql, matchId);
-  if (!match || match.events.length === 0) return null;
+  if (match.events.length === 0) return null;
   return match.status === 'active' || canUndoWin(match) ? removeLastEvent(sql, match, now) : null;
 }
 
 /** Undoes only a winning rally, so that a repeated command removes nothing more. */
-export async function undoWin(sql: Sql, matchId: string, now: number): Promise<MatchDetail | null> {
-  const match = await loadMatch(sql, matchId);
-  return match && canUndoWin(match) ? removeLastEvent(sql, match, now) : null;
+export async function undoWin(
+  sql: Sql,
+  match: MatchDetail,
+  now: number,
+): Promise<MatchDetail | null> {
+  return canUndoWin(match) ? removeLastEvent(sql, match, now) : null;
 }

@@ -40,11 +40,12 @@ export function endIdleWorkout(workout: Workout, now: number): Workout {
 /** Returns the workouts of `match` after an event, an undo or an abandon at `now`. */
 export function applyActivity(
   workouts: readonly Workout[],
-  match: Match,
+  match: Pick<Match, 'id' | 'status' | 'recordWorkout'>,
   now: number,
 ): readonly Workout[] {
   const latest = workouts.at(-1);
-  if (!latest || !match.recordWorkout) return workouts;
+  // A failed start clears `recordWorkout`, but a later workout may be recording by then.
+  if (!latest || (!match.recordWorkout && latest.saveStatus !== 'recording')) return workouts;
   const earlierWorkouts = workouts.slice(0, -1);
   const isActive = match.status === 'active';
 

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { IDLE_TIMEOUT_MS } from '../../services/idleTimeout';
+import { IDLE_TIMEOUT_MS, exceedsIdleTimeout } from '../../services/idleTimeout';
 import type { MatchDetail } from '../../services/match/matchDetail';
 import { collectUnsavedMatches } from '../../services/match/workoutCommands';
 import type { Services } from '../../services/services';
@@ -30,11 +30,14 @@ export function startWorkoutSync(services: Services, stores: Stores): () => void
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
   let isRecording = false;
   let isStopped = false;
+  let hasSyncFailed = false;
 
   async function syncWorkouts(): Promise<void> {
     if (isStopped) return;
     const commit = database.transact((sql) => collectUnsavedMatches(sql, clock.now()));
-    const matches = (await messageStore.getState().reportFailure('changeNotSaved', commit)) ?? [];
+    const matches = await messageStore.getState().reportFailure('changeNotSaved', commit);
+    hasSyncFailed = matches === null;
+    if (!matches) return;
     const currentMatch = matches.find(({ id }) => id === matchStore.getState().currentMatch?.id);
     if (currentMatch) matchStore.setState({ currentMatch });
 
@@ -54,15 +57,23 @@ export function startWorkoutSync(services: Services, stores: Stores): () => void
   /** Keeps the screen on and the idle timer running for as long as a workout records. */
   function trackRecording(match: MatchDetail | null): void {
     const workout = findRecordingWorkout(match?.workouts ?? []);
-    if (workout && !isRecording) keepAwake.acquire('workout');
-    if (!workout && isRecording) keepAwake.release('workout');
-    isRecording = workout !== undefined;
+    const now = clock.now();
+    const wasRecording = isRecording;
+    isRecording = workout !== undefined && !exceedsIdleTimeout(workout.lastActivityAt, now);
+    if (isRecording && !wasRecording) keepAwake.acquire('workout');
+    if (!isRecording && wasRecording) keepAwake.release('workout');
 
     clearTimeout(idleTimer);
-    if (workout) {
-      const remainingMs = workout.lastActivityAt + IDLE_TIMEOUT_MS - clock.now();
-      idleTimer = setTimeout(requestSync, remainingMs + 1);
+    if (workout && isRecording) {
+      // After the clock is set backwards, an unbounded delay could overflow and fire at once.
+      const idleDurationMs = Math.max(now - workout.lastActivityAt, 0);
+      idleTimer = setTimeout(handleIdleTimer, IDLE_TIMEOUT_MS - idleDurationMs + 1);
     }
+  }
+
+  function handleIdleTimer(): void {
+    trackRecording(matchStore.getState().currentMatch);
+    requestSync();
   }
 
   const unsubscribe = matchStore.subscribe(({ currentMatch }, previousState) => {
@@ -72,8 +83,8 @@ export function startWorkoutSync(services: Services, stores: Stores): () => void
     if (workout && workout.lastActivityAt !== previousWorkout?.lastActivityAt) {
       liveWorkout.reportActivity(workout);
     }
-    if (getSyncSignature(currentMatch) !== getSyncSignature(previousState.currentMatch))
-      requestSync();
+    const previousSignature = getSyncSignature(previousState.currentMatch);
+    if (hasSyncFailed || getSyncSignature(currentMatch) !== previousSignature) requestSync();
   });
   trackRecording(matchStore.getState().currentMatch);
   requestSync();

@@ -1,6 +1,10 @@
 import type { Workout } from '../../services/database/workoutTable';
 import type { MatchDetail } from '../../services/match/matchDetail';
-import { storeSaveResult, storeSaveStatus } from '../../services/match/workoutCommands';
+import {
+  storeSaveResult,
+  storeSaveStatus,
+  storeWorkoutId,
+} from '../../services/match/workoutCommands';
 import type { EndedWorkout, WorkoutRecorder } from '../../services/workout/workoutRecorder';
 import { containsPlay, toEndedWorkout } from '../../services/workout/workoutState';
 import type { Stores } from '../stores';
@@ -20,6 +24,16 @@ export function createWorkoutSaver(
   const { runCommand } = stores.matchStore.getState();
   const attemptedVersionKeys = new Set<string>();
   const inFlightWorkoutKeys = new Set<string>();
+
+  /** The id is committed before the save, so that a retry replaces the workout and adds none. */
+  async function acquireWorkoutId(workout: Workout, match: MatchDetail): Promise<string | null> {
+    const workoutId = await liveWorkout.startRecorder(workout, match.sport);
+    if (!workoutId) return null;
+    const stored = await runCommand('workoutSaveFailed', (sql) =>
+      storeWorkoutId(sql, workout, workoutId),
+    );
+    return stored && workoutId;
+  }
 
   async function saveWorkout(workout: Workout, endedWorkout: EndedWorkout): Promise<void> {
     try {
@@ -50,7 +64,7 @@ export function createWorkoutSaver(
       return;
     }
 
-    const workoutId = workout.workoutId ?? (await liveWorkout.startRecorder(workout, match.sport));
+    const workoutId = workout.workoutId ?? (await acquireWorkoutId(workout, match));
     if (!workoutId) return;
     inFlightWorkoutKeys.add(workoutKey);
     void saveWorkout(workout, toEndedWorkout(workout, workoutId, match.sport)).finally(() => {
