@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useStores } from '../../contexts/StoresContext';
+import type { HistoryEntry } from '../../services/match/history';
+import type { DateContext } from '../../utils/dateFormat';
+import { type HistorySection, groupByPeriod } from '../../utils/historyFormat';
+import { useDateContext } from '../useDateContext';
+import { goHome, useGoBack } from '../useNavigationActions';
+
+export interface HistoryModel {
+  /** `null` while loading. */
+  readonly sections: readonly HistorySection[] | null;
+  readonly hasLoadFailed: boolean;
+  readonly dateContext: DateContext;
+  onOpen(entry: HistoryEntry): void;
+  onDelete(entry: HistoryEntry): void;
+  onStartMatch(): void;
+  onRetry(): void;
+  onBack(): void;
+}
+
+function confirmDelete(entry: HistoryEntry): void {
+  router.navigate({ pathname: '/confirm-delete', params: { matchId: entry.id } });
+}
+
+/** An unreadable match has no Summary, so opening it offers the one thing that is possible. */
+function openEntry(entry: HistoryEntry): void {
+  if (entry.match)
+    router.navigate({ pathname: '/history/[matchId]', params: { matchId: entry.id } });
+  else confirmDelete(entry);
+}
+
+export function useHistory(): HistoryModel {
+  const { entries, hasLoadFailed, refreshHistory } = useStore(useStores().historyStore);
+  const dateContext = useDateContext();
+
+  useEffect(() => {
+    void refreshHistory();
+  }, [refreshHistory]);
+
+  return {
+    sections: entries && groupByPeriod(entries, dateContext),
+    hasLoadFailed,
+    dateContext,
+    onOpen: openEntry,
+    onDelete: confirmDelete,
+    onStartMatch: goHome,
+    onRetry: refreshHistory,
+    onBack: useGoBack(),
+  };
+}
