@@ -1,0 +1,95 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sportNames } from '../../constants/sportStrings';
+import { strings } from '../../constants/strings';
+import { scoreboardColors, spacing } from '../../constants/theme';
+import { ThemeContext } from '../../contexts/ThemeContext';
+import type { ScoreboardModel } from '../../hooks/screens/useScoreboard';
+import { formatColumns, getCompletedColumns } from '../../utils/scoreFormat';
+import { ElapsedTime } from '../shared/ElapsedTime';
+import { Banner } from '../ui/Banner';
+import { IconButton } from '../ui/IconButton';
+import { SafeColumn } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { HintLine } from './HintLine';
+import { ScoreHalf } from './ScoreHalf';
+import { WorkoutMark } from './WorkoutMark';
+
+const FOOTER_BUTTON = { variant: 'secondary', size: 56 } as const;
+const MAX_FONT_SCALE = 1.3;
+
+function MatchStatus({ match, workoutState }: Pick<ScoreboardModel, 'match' | 'workoutState'>) {
+  const title = [sportNames[match.sport], formatColumns(getCompletedColumns(match))];
+  return (
+    <>
+      <Text role="heading" variant="labelSmall" isCentered maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {title.filter(Boolean).join(' · ')}
+      </Text>
+      <View style={styles.timeLine}>
+        {workoutState && <WorkoutMark state={workoutState} color={scoreboardColors.heartRate} />}
+        <ElapsedTime match={match} maxFontSizeMultiplier={MAX_FONT_SCALE} />
+      </View>
+    </>
+  );
+}
+
+export function Scoreboard({
+  match,
+  halves,
+  message,
+  ...scoreboard
+}: ScoreboardModel): ReactElement {
+  return (
+    <ThemeContext value={scoreboardColors}>
+      <StatusBar style="light" />
+      <SafeColumn>
+        <View style={styles.court}>
+          <ScoreHalf half={halves.me} sport={match.sport} />
+          <HintLine {...scoreboard.hintLine} serveChoice={scoreboard.serveChoice} />
+          <ScoreHalf half={halves.opp} sport={match.sport} />
+        </View>
+        <View style={styles.footer}>
+          <IconButton
+            icon="undo"
+            label={strings.scoreboard.undo}
+            disabled={!scoreboard.canUndo}
+            onPress={scoreboard.onUndo}
+            {...FOOTER_BUTTON}
+          />
+          <View style={styles.status}>
+            {message ? (
+              <Banner text={message} isCompact />
+            ) : (
+              <MatchStatus match={match} workoutState={scoreboard.workoutState} />
+            )}
+          </View>
+          <IconButton
+            icon="menu"
+            label={strings.scoreboard.menu}
+            onPress={scoreboard.onOpenMenu}
+            {...FOOTER_BUTTON}
+          />
+        </View>
+      </SafeColumn>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  court: { flex: 1, paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+  },
+  status: { flex: 1 },
+  timeLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const PRESS_TIMING = { duration: 80 };
+
+export interface PressableScaleProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPress'
+> {
+  readonly style?: StyleProp<ViewStyle>;
+  readonly children: ReactNode;
+  onPress?(): void;
+}
+
+/** The base of every control: a button that shrinks and dims while it is pressed. */
+export function PressableScale({
+  style,
+  disabled,
+  onPress,
+  ...props
+}: PressableScaleProps): ReactElement {
+  const pressProgress = useSharedValue(0);
+  const restingOpacity = disabled ? 0.4 : 1;
+  const pressStyle = useAnimatedStyle(() => ({
+    opacity: restingOpacity * (1 - 0.2 * pressProgress.get()),
+    transform: [{ scale: 1 - 0.025 * pressProgress.get() }],
+  }));
+
+  return (
+    <AnimatedPressable
+      role="button"
+      disabled={disabled}
+      onPress={() => onPress?.()}
+      onPressIn={() => pressProgress.set(withTiming(1, PRESS_TIMING))}
+      onPressOut={() => pressProgress.set(withTiming(0, PRESS_TIMING))}
+      style={[style, pressStyle]}
+      {...props}
+    />
+  );
+}
