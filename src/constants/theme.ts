@@ -101,6 +101,7 @@ export const fixedColors = {
   /** Darkens a fill behind small text. */
   fillShade: 'rgba(2, 6, 23, 0.32)',
   serveDot: palette.yellow300,
+  serveDotHalo: 'rgba(253, 224, 71, 0.24)',
   frame: palette.slate950,
   scrim: 'rgba(2, 6, 23, 0.68)',
   warning: palette.amber100,

@@ -9,6 +9,7 @@ import { formatMetrics } from '../../utils/metricsFormat';
 import { formatScore, getMatchResult } from '../../utils/scoreFormat';
 import { CourtThumbnail } from '../court/CourtPicture';
 import { Icon } from '../ui/Icon';
+import { RowLeading } from '../ui/RowLeading';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { DeletableRow, type HistoryRowProps } from './DeletableRow';
@@ -23,13 +24,15 @@ export function HistoryRow(props: HistoryRowProps): ReactElement {
 
   return (
     <DeletableRow {...props} style={styles.row}>
-      <View style={styles.leading}>
-        {match ? (
-          <CourtThumbnail sport={match.sport} width={THUMBNAIL_WIDTH} />
-        ) : (
-          <Icon name="warning" size={28} color={colors.textSecondary} />
-        )}
-      </View>
+      <RowLeading>
+        <View style={styles.leading}>
+          {match ? (
+            <CourtThumbnail sport={match.sport} width={THUMBNAIL_WIDTH} />
+          ) : (
+            <Icon name="warning" size={28} color={colors.textSecondary} />
+          )}
+        </View>
+      </RowLeading>
       <View style={styles.texts}>
         <View style={styles.line}>
           <Text variant="label" style={styles.lineStart}>
@@ -55,7 +58,7 @@ export function HistoryRow(props: HistoryRowProps): ReactElement {
         {metrics !== '' && (
           <View style={styles.metrics}>
             <Icon name="heartRate" size={14} color={colors.heartRate} />
-            <Text variant="caption" isSecondary>
+            <Text variant="caption" isSecondary style={styles.lineStart}>
               {metrics}
             </Text>
           </View>

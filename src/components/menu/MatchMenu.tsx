@@ -11,20 +11,23 @@ import { BottomSheet } from '../ui/Overlay';
 import { Text } from '../ui/Text';
 
 export function MatchMenu({ sport, subtitle, actions, onBack }: MatchMenuModel): ReactElement {
+  const header = (
+    <View style={styles.header}>
+      <CourtThumbnail sport={sport} />
+      <View style={styles.titles}>
+        <Text role="heading" variant="title">
+          {sportNames[sport]}
+        </Text>
+        <Text variant="caption" isSecondary>
+          {subtitle}
+        </Text>
+      </View>
+    </View>
+  );
+
   return (
     <ThemeContext value={scoreboardColors}>
-      <BottomSheet label={strings.scoreboard.menu} onClose={onBack}>
-        <View style={styles.header}>
-          <CourtThumbnail sport={sport} />
-          <View style={styles.titles}>
-            <Text role="heading" variant="title">
-              {sportNames[sport]}
-            </Text>
-            <Text variant="caption" isSecondary>
-              {subtitle}
-            </Text>
-          </View>
-        </View>
+      <BottomSheet label={strings.scoreboard.menu} header={header} onClose={onBack}>
         {actions.map(({ isDestructive, ...action }) => (
           <Button
             key={action.label}
@@ -39,12 +42,6 @@ export function MatchMenu({ sport, subtitle, actions, onBack }: MatchMenuModel):
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginVertical: spacing.xs,
-    paddingBottom: spacing.xs,
-  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
 });

@@ -20,15 +20,10 @@ function getCellColors({ kind }: ScoreColumn, side: Side): CellColors {
 }
 
 export function ResumeCard({ match, accessibilityLabel, onPress }: ResumeModel): ReactElement {
-  const renderLabel = (side: Side) => (
-    <>
-      <View style={[styles.sideBar, { backgroundColor: fixedColors.sideFills[side] }]} />
-      <Text variant="labelSmall" numberOfLines={1} style={styles.shrinking}>
-        {strings.sides[side]}
-      </Text>
-      {match.score.server === side && <Dot size={10} />}
-    </>
-  );
+  const renderMarks = (side: Side) => ({
+    leading: <View style={[styles.sideBar, { backgroundColor: fixedColors.sideFills[side] }]} />,
+    trailing: match.score.server === side && <Dot size={10} />,
+  });
 
   return (
     <ThemeContext value={darkColors}>
@@ -44,7 +39,8 @@ export function ResumeCard({ match, accessibilityLabel, onPress }: ResumeModel):
         </View>
         <ScoreTable
           columns={getLiveColumns(match)}
-          renderLabel={renderLabel}
+          labelColor={darkColors.text}
+          renderMarks={renderMarks}
           getCellColors={getCellColors}
         />
       </PressableScale>
@@ -63,6 +59,5 @@ const styles = StyleSheet.create({
   },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   title: { flex: 1 },
-  shrinking: { flexShrink: 1 },
   sideBar: { width: 4, height: 22, borderRadius: radius.full },
 });

@@ -27,7 +27,7 @@ export function SportPicker({
   const header = (
     <View style={styles.header}>
       <BrandMark />
-      <Text role="heading" variant="brand" style={styles.title}>
+      <Text role="heading" variant="brand" maxFontSizeMultiplier={1.5} style={styles.title}>
         {strings.appName}
       </Text>
       <IconButton icon="settings" label={strings.settings.title} onPress={onOpenSettings} />

@@ -45,8 +45,10 @@ export function ScoreHalf({ half, sport }: ScoreHalfProps): ReactElement {
         ))}
       </View>
       <Digits points={points} />
-      <View style={[styles.dotStrip, { height: dotSize + spacing.md }]}>
-        {serveDot && <ServeDot {...serveDot} size={dotSize} travel={dotTravel} />}
+      <View style={[styles.dotStrip, { height: dotSize * 1.25 }]}>
+        {serveDot && (
+          <ServeDot {...serveDot} size={dotSize} haloWidth={dotSize * 0.12} travel={dotTravel} />
+        )}
       </View>
     </RallySurface>
   );

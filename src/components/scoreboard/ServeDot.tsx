@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { MOTION_DURATION_MS, radius } from '../../constants/theme';
+import { MOTION_DURATION_MS, fixedColors, radius } from '../../constants/theme';
 import type { ServeDotModel } from '../../hooks/screens/useScoreboard';
 import { useEntranceProgress } from '../../hooks/useEntranceProgress';
 import { Dot } from '../shared/Dot';
@@ -10,12 +10,19 @@ const DIRECTIONS = { left: -1, center: 0, right: 1 };
 
 interface ServeDotProps extends ServeDotModel {
   readonly size: number;
+  readonly haloWidth?: number;
   /** The distance from the center to the left and right positions. */
   readonly travel: number;
 }
 
 /** Centers itself horizontally, and slides from there to its position. */
-export function ServeDot({ position, letter, size, travel }: ServeDotProps): ReactElement {
+export function ServeDot({
+  position,
+  letter,
+  size,
+  haloWidth = 0,
+  travel,
+}: ServeDotProps): ReactElement {
   const progress = useEntranceProgress();
   const offset = DIRECTIONS[position] * travel;
   const slideStyle = useAnimatedStyle(() => ({
@@ -26,9 +33,9 @@ export function ServeDot({ position, letter, size, travel }: ServeDotProps): Rea
   return (
     <Animated.View
       testID={`serve-dot-${position}`}
-      style={[styles.halo, { padding: size * 0.13 }, slideStyle, entranceStyle]}
+      style={[styles.halo, { padding: haloWidth }, slideStyle, entranceStyle]}
     >
-      <Dot size={size * 0.74} letter={letter} />
+      <Dot size={size - 2 * haloWidth} letter={letter} />
     </Animated.View>
   );
 }
@@ -37,6 +44,6 @@ const styles = StyleSheet.create({
   halo: {
     alignSelf: 'center',
     borderRadius: radius.full,
-    backgroundColor: 'rgba(253, 224, 71, 0.24)',
+    backgroundColor: fixedColors.serveDotHalo,
   },
 });

@@ -43,7 +43,7 @@ function StatisticsCard(props: { statistics: MatchStatistics; ruleVersion: RuleV
       <Text role="heading" variant="label">
         {texts.momentum}
       </Text>
-      <MomentumChart {...props} height={84} />
+      <MomentumChart {...props} height={96} />
       <View style={styles.legend}>
         {SIDES.map((side) => (
           <Text key={side} variant="tag" color={colors.sides[side]}>
@@ -81,8 +81,13 @@ export function MatchSummary(summary: MatchSummaryModel): ReactElement {
 
 const styles = StyleSheet.create({
   topMargin: { height: spacing.sm },
-  statistics: { gap: spacing.xs, padding: spacing.lg, paddingTop: spacing.md },
-  legend: { flexDirection: 'row', justifyContent: 'space-between' },
+  statistics: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
+  legend: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginTop: spacing.xs,
+    marginBottom: -spacing.xs,
+  },
   secondaryActions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   secondaryAction: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.sm },
 });

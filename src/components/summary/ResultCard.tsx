@@ -10,14 +10,6 @@ import { ScoreTable } from '../shared/ScoreTable';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-function renderLabel(side: Side) {
-  return (
-    <Text variant="labelSmall" color={fixedColors.onFill} numberOfLines={1} style={styles.label}>
-      {strings.sides[side]}
-    </Text>
-  );
-}
-
 export function ResultCard({
   match,
   result,
@@ -52,7 +44,7 @@ export function ResultCard({
       <View accessible role="img" aria-label={formatScore(match)}>
         <ScoreTable
           columns={getPlayedColumns(match)}
-          renderLabel={renderLabel}
+          labelColor={fixedColors.onFill}
           getCellColors={getCellColors}
         />
       </View>
@@ -64,5 +56,4 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radius.sheet - spacing.xs },
   header: { flexDirection: 'row', alignItems: 'center' },
   titles: { flex: 1 },
-  label: { flexShrink: 1 },
 });

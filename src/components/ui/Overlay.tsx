@@ -7,14 +7,30 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_CONTENT_WIDTH, fixedColors, radius, spacing } from '../../constants/theme';
+import {
+  MAX_CONTENT_WIDTH,
+  MOTION_DURATION_MS,
+  fixedColors,
+  radius,
+  spacing,
+} from '../../constants/theme';
 import { useColors } from '../../contexts/ThemeContext';
 import { useEntranceProgress } from '../../hooks/useEntranceProgress';
 
+const CLOSING_DRAG_DISTANCE = 64;
+
 interface OverlayProps {
   readonly label: string;
+  /** Stays in view while the children scroll. */
+  readonly header?: ReactNode;
   readonly children: ReactNode;
   onClose(): void;
 }
@@ -23,26 +39,28 @@ interface PanelProps extends OverlayProps {
   readonly containerStyle: StyleProp<ViewStyle>;
   readonly panelStyle: StyleProp<ViewStyle>;
   readonly slideDistance: number;
+  readonly dragOffset?: SharedValue<number>;
 }
 
 /** A panel over a scrim that closes it, for a `transparentModal` route. */
 function Panel({
   label,
+  header,
   children,
   onClose,
-  containerStyle,
-  panelStyle,
   slideDistance,
+  dragOffset,
+  ...props
 }: PanelProps) {
   const { surface, border } = useColors();
   const { top } = useSafeAreaInsets();
   const progress = useEntranceProgress();
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: slideDistance * (1 - progress.get()) }],
+    transform: [{ translateY: slideDistance * (1 - progress.get()) + (dragOffset?.get() ?? 0) }],
   }));
 
   return (
-    <View style={[styles.container, containerStyle, { paddingTop: top + spacing.lg }]}>
+    <View style={[styles.container, props.containerStyle, { paddingTop: top + spacing.lg }]}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <Animated.View
         role="dialog"
@@ -52,10 +70,11 @@ function Panel({
         style={[
           styles.panel,
           { backgroundColor: surface, borderColor: border },
-          panelStyle,
+          props.panelStyle,
           slideStyle,
         ]}
       >
+        {header}
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
@@ -64,14 +83,34 @@ function Panel({
   );
 }
 
-export function BottomSheet(props: OverlayProps): ReactElement {
+/** Dragging its header down closes it. */
+export function BottomSheet({ header, ...props }: OverlayProps): ReactElement {
+  const { controlOff } = useColors();
   const { bottom } = useSafeAreaInsets();
+  const dragOffset = useSharedValue(0);
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .onUpdate(({ translationY }) => dragOffset.set(Math.max(translationY, 0)))
+    .onEnd(({ translationY }) => {
+      if (translationY > CLOSING_DRAG_DISTANCE) props.onClose();
+      else dragOffset.set(withTiming(0, { duration: MOTION_DURATION_MS }));
+    });
+
   return (
     <Panel
       {...props}
+      header={
+        <GestureDetector gesture={drag}>
+          <View style={styles.sheetHeader}>
+            <View style={[styles.handle, { backgroundColor: controlOff }]} />
+            {header}
+          </View>
+        </GestureDetector>
+      }
       containerStyle={styles.sheetContainer}
       panelStyle={[styles.sheet, { paddingBottom: bottom }]}
       slideDistance={160}
+      dragOffset={dragOffset}
     />
   );
 }
@@ -97,6 +136,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
+  sheetHeader: { gap: spacing.md, paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
+  handle: { width: 36, height: 4, alignSelf: 'center', borderRadius: radius.full },
   dialogContainer: { justifyContent: 'center', padding: spacing.lg },
   dialog: { maxWidth: 340, padding: spacing.xs, borderWidth: 1, borderRadius: radius.sheet },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { PressableScale, type PressableScaleProps } from './PressableScale';
+import { RowLeading } from './RowLeading';
 import { SwitchIndicator } from './SwitchIndicator';
 import { Tag } from './Tag';
 import { Text } from './Text';
@@ -18,7 +19,7 @@ interface RowProps extends Omit<PressableScaleProps, 'children' | 'style'> {
 export function Row({ leading, title, tag, subtitle, trailing, ...props }: RowProps): ReactElement {
   const content = (
     <>
-      {leading}
+      <RowLeading>{leading}</RowLeading>
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text variant="label" style={styles.title}>

@@ -53,8 +53,14 @@ export function WatchHistory(history: HistoryModel): ReactElement {
   const placeholder = getHistoryPlaceholder(history);
   if (placeholder) return <WatchEmptyState {...placeholder} onBack={onBack} />;
 
+  const header = (
+    <>
+      <WatchTitle>{strings.history.title}</WatchTitle>
+      {sections?.[0] && <WatchCaption>{sections[0].title}</WatchCaption>}
+    </>
+  );
   return (
-    <WatchScreen header={<WatchTitle>{strings.history.title}</WatchTitle>} onBack={onBack}>
+    <WatchScreen header={header} onBack={onBack}>
       {sections?.map(({ title, data }, index) => (
         <Fragment key={index}>
           {index > 0 && <WatchCaption>{title}</WatchCaption>}

@@ -69,7 +69,14 @@ export function WatchMatchSummary(summary: MatchSummaryModel): ReactElement {
   const { match, statistics, actions } = summary;
   return (
     <WatchScreen header={<Result {...summary} />} onBack={summary.onBack}>
-      {actions && <MainActions {...actions} />}
+      {actions && (
+        <>
+          <MainActions {...actions} />
+          <View style={styles.scrollCue}>
+            <Icon name="more" size={18} />
+          </View>
+        </>
+      )}
       <WatchCaption>{`${sportNames[match.sport]} · ${summary.date}`}</WatchCaption>
       {summary.hasWorkoutSaveFailed && <Banner text={texts.workoutRetry} isCompact />}
       {statistics && (
@@ -98,6 +105,7 @@ export function WatchMatchSummary(summary: MatchSummaryModel): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  mainActions: { flexDirection: 'row', justifyContent: 'center', gap: 6, marginBottom: spacing.lg },
+  mainActions: { flexDirection: 'row', justifyContent: 'center', gap: 6 },
+  scrollCue: { alignItems: 'center', marginBottom: spacing.lg, opacity: 0.6 },
   statistics: { gap: spacing.sm, padding: spacing.sm },
 });

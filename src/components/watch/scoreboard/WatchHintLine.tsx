@@ -24,7 +24,11 @@ function Clock() {
 
 function Call({ call, fontSize }: { call: string; fontSize: number }) {
   return (
-    <Text variant="score" allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.2 }}>
+    <Text
+      variant="score"
+      allowFontScaling={false}
+      style={{ flexShrink: 0, fontSize, lineHeight: fontSize * 1.2 }}
+    >
       {call}
     </Text>
   );

@@ -10,8 +10,9 @@ import { Text } from '../../ui/Text';
 /** Fractions of the watch's diameter. Offsets run from the top or bottom of the circle. */
 const RATIOS = {
   poleHeight: 0.09,
-  sideDotSize: 0.135,
-  sideDotOffset: 0.185,
+  centeredDotSize: 0.08,
+  sideDotSize: 0.115,
+  sideDotOffset: 0.2,
   sideDotTravel: 0.26,
   digitsWidth: 0.35,
 };
@@ -24,13 +25,12 @@ interface WatchScoreHalfProps {
 /** A centered dot sits at the pole of the circle, where the digits cannot reach it. */
 export function WatchScoreHalf({ half, diameter }: WatchScoreHalfProps): ReactElement {
   const { side, points, tallies, serveDot } = half;
-  const poleHeight = diameter * RATIOS.poleHeight;
   const isDotCentered = serveDot?.position === 'center';
-  const dotOffset = isDotCentered ? 1 : diameter * RATIOS.sideDotOffset;
+  const dotOffset = isDotCentered ? 2 : diameter * RATIOS.sideDotOffset;
 
   return (
-    <RallySurface half={half} style={[side === 'opp' && styles.mirrored]}>
-      <View style={{ height: poleHeight }} />
+    <RallySurface half={half} style={side === 'opp' && styles.mirrored}>
+      <View style={{ height: diameter * RATIOS.poleHeight }} />
       <Text variant="tag" color={fixedColors.onFill} isCentered allowFontScaling={false}>
         {tallies.map(({ label, count }) => `${label} ${count}`).join(' · ')}
       </Text>
@@ -41,7 +41,7 @@ export function WatchScoreHalf({ half, diameter }: WatchScoreHalfProps): ReactEl
         <View style={[styles.dotLine, side === 'me' ? { top: dotOffset } : { bottom: dotOffset }]}>
           <ServeDot
             {...serveDot}
-            size={isDotCentered ? poleHeight : diameter * RATIOS.sideDotSize}
+            size={diameter * (isDotCentered ? RATIOS.centeredDotSize : RATIOS.sideDotSize)}
             travel={diameter * RATIOS.sideDotTravel}
           />
         </View>

@@ -25,11 +25,11 @@ export function WatchEmptyState({
       <Text role="heading" variant="labelSmall" isCentered>
         {title}
       </Text>
+      <WatchCaption>{body}</WatchCaption>
     </>
   );
   return (
     <WatchList header={header} onBack={onBack}>
-      <WatchCaption>{body}</WatchCaption>
       <PillButton label={actionLabel} onPress={onAction} style={styles.action} />
     </WatchList>
   );

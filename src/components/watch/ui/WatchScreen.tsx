@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { MIN_TARGET_SIZE, fixedColors, spacing } from '../../../constants/theme';
+import { MIN_TARGET_SIZE, fixedColors, fontFamilies, spacing } from '../../../constants/theme';
 import { useColors } from '../../../contexts/ThemeContext';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useMessageText } from '../../../hooks/useMessage';
@@ -66,7 +66,7 @@ export function WatchScreen(props: WatchScreenProps): ReactElement {
 
 export function WatchTitle({ children }: { readonly children: string }): ReactElement {
   return (
-    <Text role="heading" variant="label" isCentered>
+    <Text role="heading" variant="label" isCentered style={styles.title}>
       {children}
     </Text>
   );
@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingHorizontal: spacing.xs,
   },
+  title: { fontFamily: fontFamilies.bold },
   caption: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xxs },
   message: {
     position: 'absolute',
