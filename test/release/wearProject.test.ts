@@ -129,6 +129,7 @@ describe("the Health Services module's manifest", () => {
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_HEALTH',
       'POST_NOTIFICATIONS',
+      'SCHEDULE_EXACT_ALARM',
       'WAKE_LOCK',
       'health.READ_HEART_RATE',
     ]);
