@@ -28,18 +28,18 @@ export function advanceCheckpoint(
   return { ...checkpoint, end, metrics };
 }
 
-/** Combines the `checkpoints` of `workout` with its result from before an undone win. */
+/** Combines every exercise of the workout, including those from before an undone win. */
 export function getWorkoutMetrics(
-  workout: EndedWorkout,
+  { workoutId, pauses }: EndedWorkout,
   checkpoints: readonly Checkpoint[],
 ): WorkoutMetrics {
-  const { workoutId, interval, pauses, previousResult } = workout;
-  const parts = [
-    ...(previousResult ? [{ start: interval.start, ...previousResult }] : []),
-    ...checkpoints.filter((checkpoint) => checkpoint.workoutId === workoutId),
-  ];
   return combineMeasurements(
-    parts.map((part) => ({ metrics: part.metrics, durationMs: getActiveDurationMs(part, pauses) })),
+    checkpoints
+      .filter((checkpoint) => checkpoint.workoutId === workoutId)
+      .map((checkpoint) => ({
+        metrics: checkpoint.metrics,
+        durationMs: getActiveDurationMs(checkpoint, pauses),
+      })),
   );
 }
 

@@ -7,10 +7,11 @@ export interface KeyValueStorage {
   setItem(key: string, value: string): Promise<void>;
 }
 
-/** Health Services stores nothing, so these keep the metrics of unfinished workouts on disk. */
+/** Health Services stores nothing, so these keep the metrics on disk. */
 export interface Checkpoints {
-  /** Belongs to the exercise that started last, and so to the native module's totals. */
+  /** Belongs to the unfinished exercise, and so to the native module's totals. */
   readonly current: Checkpoint | null;
+  /** Oldest first. They outlast `finish`, so that a repeated call returns the same metrics. */
   readonly earlier: readonly Checkpoint[];
 }
 
@@ -23,13 +24,9 @@ export function saveCheckpoints(storage: KeyValueStorage, checkpoints: Checkpoin
   return storage.setItem(STORAGE_KEY, JSON.stringify(checkpoints));
 }
 
-export function listCheckpoints({ current, earlier }: Checkpoints): readonly Checkpoint[] {
-  return current ? [...earlier, current] : earlier;
-}
-
-export function removeWorkout({ current, earlier }: Checkpoints, workoutId: string): Checkpoints {
-  return {
-    current: current?.workoutId === workoutId ? null : current,
-    earlier: earlier.filter((checkpoint) => checkpoint.workoutId !== workoutId),
-  };
+/** Returns the checkpoints of the workout that started last, whose save can still be retried. */
+export function listLatestCheckpoints({ current, earlier }: Checkpoints): Checkpoint[] {
+  const checkpoints = current ? [...earlier, current] : earlier;
+  const latestWorkoutId = checkpoints.at(-1)?.workoutId;
+  return checkpoints.filter(({ workoutId }) => workoutId === latestWorkoutId);
 }

@@ -57,6 +57,29 @@ it("returns an earlier workout's own metrics while a later one is measured", asy
   expect(await finishWorkout(10)).toEqual(PLAY_TOTALS);
 });
 
+describe('a finish that is repeated because its result was not committed', () => {
+  const FINAL_TOTALS = { heartRateAvg: 152, calories: 110 };
+
+  beforeEach(async () => {
+    await watch.reportEvent(10, PLAY_TOTALS);
+    watch.device.finalTotals = FINAL_TOTALS;
+    await finishWorkout(10);
+  });
+
+  it('returns the same metrics after a relaunch', async () => {
+    watch.relaunchApp(60);
+
+    expect(await finishWorkout(10)).toEqual(FINAL_TOTALS);
+  });
+
+  it('returns the same metrics after the next workout has started', async () => {
+    await watch.recorder.start('tennis', toTime(11));
+    watch.relaunchApp(60);
+
+    expect(await finishWorkout(10)).toEqual(FINAL_TOTALS);
+  });
+});
+
 describe('idle time', () => {
   beforeEach(() => watch.reportEvent(10, PLAY_TOTALS));
 
@@ -128,6 +151,13 @@ describe('after an undone win', () => {
       heartRateAvg: 140,
       calories: 120,
     });
+  });
+
+  it('counts each exercise once when finish is repeated', async () => {
+    await watch.reportEvent(40, { heartRateAvg: 110, calories: 20 });
+    await finishWorkout(40, { previousResult });
+
+    expect((await finishWorkout(40, { previousResult })).calories).toBe(120);
   });
 
   it('gives paused time no weight', async () => {

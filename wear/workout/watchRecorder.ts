@@ -14,9 +14,8 @@ import type { HealthServices } from '../modules/health-services/types';
 import { advanceCheckpoint, type Checkpoint, getWorkoutMetrics } from './checkpoint';
 import {
   type KeyValueStorage,
-  listCheckpoints,
+  listLatestCheckpoints,
   loadCheckpoints,
-  removeWorkout,
   saveCheckpoints,
 } from './checkpointStorage';
 import { selectExerciseType } from './exerciseType';
@@ -41,27 +40,35 @@ export function createWatchRecorder({
 }: WatchRecorderDependencies): WorkoutRecorder {
   const mutex = new Mutex();
 
-  async function startWorkout(sport: Sport, startedAt: number): Promise<string> {
-    const workoutId = `watch-${startedAt}`;
+  async function startOrAdoptExercise(sport: Sport, workoutId: string): Promise<void> {
     const checkpoints = await loadCheckpoints(storage);
     const exerciseTypes = await healthServices.getExerciseTypes();
     const owner = await healthServices.getExerciseOwner();
     if (owner === 'otherApp') throw new RecorderBusyError();
+    if (owner === 'thisApp' && checkpoints.current?.workoutId === workoutId) return;
 
-    const canAdoptExercise = owner === 'thisApp' && checkpoints.current?.workoutId === workoutId;
-    if (!canAdoptExercise) {
-      // An earlier workout's exercise must deliver its final totals before they are reset.
+    // An earlier workout's exercise must deliver its final totals before they are reset.
+    await healthServices.endExercise();
+    await healthServices.startExercise(selectExerciseType(sport, exerciseTypes));
+    const now = clock.now();
+    await saveCheckpoints(storage, {
+      current: { workoutId, start: now, end: now, metrics: NO_METRICS },
+      earlier: listLatestCheckpoints(checkpoints),
+    });
+  }
+
+  async function startWorkout(sport: Sport, startedAt: number): Promise<string> {
+    const workoutId = `watch-${startedAt}`;
+    try {
+      await startOrAdoptExercise(sport, workoutId);
+      await healthServices.scheduleExerciseEnd(clock.now() + IDLE_TIMEOUT_MS);
+      await healthServices.startForegroundService();
+      return workoutId;
+    } catch (error) {
+      // No `finish` need follow a rejected `start`, so the sensors would stay on.
       await healthServices.endExercise();
-      await healthServices.startExercise(selectExerciseType(sport, exerciseTypes));
-      const now = clock.now();
-      await saveCheckpoints(storage, {
-        current: { workoutId, start: now, end: now, metrics: NO_METRICS },
-        earlier: listCheckpoints(checkpoints),
-      });
+      throw error;
     }
-    await healthServices.scheduleExerciseEnd(clock.now() + IDLE_TIMEOUT_MS);
-    await healthServices.startForegroundService();
-    return workoutId;
   }
 
   async function setPaused(isPaused: boolean): Promise<void> {
@@ -93,20 +100,18 @@ export function createWatchRecorder({
 
   async function finishWorkout(workout: EndedWorkout): Promise<WorkoutMetrics> {
     const { current, earlier } = await loadCheckpoints(storage);
-    const ownsExercise = current?.workoutId === workout.workoutId;
-    const checkpoints = {
-      current: ownsExercise ? await endExercise(current, workout.interval.end) : current,
-      earlier,
-    };
-    await saveCheckpoints(storage, removeWorkout(checkpoints, workout.workoutId));
-    return getWorkoutMetrics(workout, listCheckpoints(checkpoints));
+    if (current?.workoutId !== workout.workoutId) return getWorkoutMetrics(workout, earlier);
+
+    const checkpoints = [...earlier, await endExercise(current, workout.interval.end)];
+    await saveCheckpoints(storage, { current: null, earlier: checkpoints });
+    return getWorkoutMetrics(workout, checkpoints);
   }
 
   async function discardWorkout(): Promise<void> {
-    const checkpoints = await loadCheckpoints(storage);
-    if (checkpoints.current === null) return;
+    const { current, earlier } = await loadCheckpoints(storage);
+    if (current === null) return;
     await healthServices.endExercise();
-    await saveCheckpoints(storage, removeWorkout(checkpoints, checkpoints.current.workoutId));
+    await saveCheckpoints(storage, { current: null, earlier });
   }
 
   return {
