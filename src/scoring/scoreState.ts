@@ -7,10 +7,10 @@ import type { ScoreState, ScoringEvent } from './types';
 export function getScoreState(state: MatchState): ScoreState {
   if (state.structure === 'sets') {
     const score = describeSetMatch(state);
-    return { ...score, hint: state.winner ? null : getSetMatchHint(state, score.phase) };
+    return { hint: state.winner ? null : getSetMatchHint(state, score.phase), ...score };
   }
   const score = describeGameMatch(state);
-  return { ...score, hint: state.winner ? null : getGameMatchHint(state, score.phase) };
+  return { hint: state.winner ? null : getGameMatchHint(state, score.phase), ...score };
 }
 
 export function replayEvents(
