@@ -21,7 +21,7 @@ export function createEndedWorkout(
     interval: { start: toTime(0), end: toTime(endMinute) },
     pauses: [],
     syncVersion: 1,
-    previousResult: null,
+    previousMetrics: { heartRateAvg: null, calories: null },
     ...overrides,
   };
 }

@@ -22,7 +22,7 @@ const WORKOUT: EndedWorkout = {
   interval: INTERVAL,
   pauses: [],
   syncVersion: 2,
-  previousResult: null,
+  previousMetrics: { heartRateAvg: null, calories: null },
 };
 const WRITE_EXERCISE: Permission = { accessType: 'write', recordType: 'ExerciseSession' };
 const READ_PERMISSIONS: Permission[] = [

@@ -18,7 +18,7 @@ const WORKOUT: EndedWorkout = {
   interval: INTERVAL,
   pauses: [],
   syncVersion: 2,
-  previousResult: null,
+  previousMetrics: { heartRateAvg: null, calories: null },
 };
 const EXPECTED_FILTER = {
   date: { startDate: START_DATE, endDate: END_DATE, strictStartDate: true },

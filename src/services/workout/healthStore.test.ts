@@ -8,13 +8,13 @@ const WORKOUT: EndedWorkout = {
   interval: { start: 0, end: 50_000 },
   pauses: [],
   syncVersion: 1,
-  previousResult: null,
+  previousMetrics: { heartRateAvg: null, calories: null },
 };
 const PAUSED_WORKOUT: EndedWorkout = { ...WORKOUT, pauses: [{ start: 30_000, end: 40_000 }] };
 const REOPENED_WORKOUT: EndedWorkout = {
   ...WORKOUT,
   syncVersion: 2,
-  previousResult: { metrics: { heartRateAvg: 135, calories: 280 }, end: 45_000 },
+  previousMetrics: { heartRateAvg: 135, calories: 280 },
 };
 
 function createRecorder() {

@@ -43,7 +43,7 @@ export function createHealthStoreRecorder(store: HealthStore): WorkoutRecorder {
 }
 
 /**
- * Reads the whole workout each time, so `previousResult` is never added to the result. It only
+ * Reads the whole workout each time, so `previousMetrics` is never added to the result. It only
  * supplies a metric that can no longer be read, which the new save would otherwise erase.
  */
 async function readMetrics(store: HealthStore, workout: EndedWorkout): Promise<WorkoutMetrics> {
@@ -58,10 +58,10 @@ async function readMetrics(store: HealthStore, workout: EndedWorkout): Promise<W
       durationMs: end - start,
     })),
   );
-  const previousMetrics = workout.previousResult?.metrics;
+  const { previousMetrics } = workout;
   return {
-    heartRateAvg: metrics.heartRateAvg ?? previousMetrics?.heartRateAvg ?? null,
-    calories: metrics.calories ?? previousMetrics?.calories ?? null,
+    heartRateAvg: metrics.heartRateAvg ?? previousMetrics.heartRateAvg,
+    calories: metrics.calories ?? previousMetrics.calories,
   };
 }
 

@@ -27,8 +27,8 @@ export interface EndedWorkout {
   readonly pauses: readonly TimeInterval[];
   /** Starts at 1 and rises each time the workout ends again. A retry repeats the value. */
   readonly syncVersion: number;
-  /** What the last successful `finish` of this workout returned, and its `interval.end`. */
-  readonly previousResult: { readonly metrics: WorkoutMetrics; readonly end: number } | null;
+  /** What the last successful `finish` of this workout returned, if there was one. */
+  readonly previousMetrics: WorkoutMetrics;
 }
 
 /** `start` rejects with this when measuring would end the workout of another app. */

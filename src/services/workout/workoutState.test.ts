@@ -131,12 +131,12 @@ describe('toEndedWorkout', () => {
     expect(toEndedWorkout(workout, 'id', 'squash').pauses).toEqual([{ start: 4_000, end: 5_000 }]);
   });
 
-  it('passes on the result of the previous save', () => {
+  it('passes on the metrics of the previous save', () => {
     const workout = { ...SAVED, measuredUntil: 4_000, heartRateAvg: 140, calories: 20 };
 
-    expect(toEndedWorkout(workout, 'id', 'squash').previousResult).toEqual({
-      metrics: { heartRateAvg: 140, calories: 20 },
-      end: 4_000,
+    expect(toEndedWorkout(workout, 'id', 'squash').previousMetrics).toEqual({
+      heartRateAvg: 140,
+      calories: 20,
     });
   });
 });

@@ -88,15 +88,14 @@ function getPausesUntil({ pauses, pausedAt }: Workout, end: number): TimeInterva
 }
 
 export function toEndedWorkout(workout: Workout, workoutId: string, sport: Sport): EndedWorkout {
-  const { startedAt, lastActivityAt, syncVersion, measuredUntil, heartRateAvg, calories } = workout;
+  const { startedAt, lastActivityAt, syncVersion, heartRateAvg, calories } = workout;
   return {
     workoutId,
     sport,
     interval: { start: startedAt, end: lastActivityAt },
     pauses: getPausesUntil(workout, lastActivityAt),
     syncVersion,
-    previousResult:
-      measuredUntil === null ? null : { metrics: { heartRateAvg, calories }, end: measuredUntil },
+    previousMetrics: { heartRateAvg, calories },
   };
 }
 

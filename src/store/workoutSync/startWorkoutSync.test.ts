@@ -41,7 +41,7 @@ it('saves the second win of a match after the slow save of the first', async () 
   await advanceTime(10_000);
 
   expect([...savedWorkouts.values()]).toMatchObject([
-    { syncVersion: 2, previousResult: { end: START_TIME + MINUTE_MS } },
+    { syncVersion: 2, previousMetrics: behavior.metrics },
   ]);
   expect(app.match.workouts).toMatchObject([{ saveStatus: 'saved' }]);
 });
