@@ -28,7 +28,7 @@ export function createDevServices(options: LaunchOptions): Services {
     clock,
     async openConnection() {
       const connection = await deviceServices.openConnection();
-      await seedDatabase(connection, options, clock.now());
+      await seedDatabase(services, connection, options);
       return connection;
     },
   };

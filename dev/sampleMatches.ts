@@ -104,3 +104,10 @@ export async function insertSampleHistory(sql: Sql, now: number): Promise<void> 
     if (match) await updateMatch(sql, { ...match, ...metrics }, match.score);
   }
 }
+
+/** An active match whose rule version the engine does not know. */
+export async function insertUnreadableMatch(sql: Sql, now: number): Promise<void> {
+  const matchId = 'sample-unreadable';
+  await startMatch(sql, matchId, { sport: 'tennis', bestOf: 3, firstServer: 'me' }, now);
+  await sql.runAsync("UPDATE matches SET rule_version = 'unknown' WHERE id = ?", [matchId]);
+}
