@@ -1,6 +1,5 @@
 import {
   MINUTE_MS,
-  START_TIME,
   StoreDriver,
   advanceTime,
   configureStoreTests,
