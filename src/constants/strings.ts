@@ -61,6 +61,7 @@ export const strings = {
 
   scoreboard: {
     rallyWonBy: { me: 'Rally won by me', opp: 'Rally won by opponent' },
+    scoreRally: 'Score the rally',
     firstRallyPrompt: 'Tap whoever wins each rally',
     undo: 'Undo',
     menu: 'Match menu',

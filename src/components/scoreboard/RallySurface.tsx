@@ -12,8 +12,9 @@ import { MOTION_DURATION_MS, fixedColors } from '../../constants/theme';
 import type { HalfModel } from '../../hooks/screens/useScoreboard';
 
 const PULSE_OPACITY = 0.28;
+/** A double tap arrives as `activate` from TalkBack, and as `onAccessibilityTap` from VoiceOver. */
 const ACCESSIBILITY_ACTIONS = [
-  { name: 'activate' },
+  { name: 'activate', label: strings.scoreboard.scoreRally },
   { name: 'openMenu', label: strings.scoreboard.menu },
 ];
 
@@ -54,6 +55,7 @@ export function RallySurface({ half, style, children }: RallySurfaceProps): Reac
         aria-label={strings.scoreboard.rallyWonBy[side]}
         accessibilityValue={{ text: half.accessibilityValue }}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityTap={input.onRally}
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'activate' ? input.onRally() : input.onOpenMenu()
         }
