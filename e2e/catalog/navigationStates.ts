@@ -102,7 +102,7 @@ export const NAVIGATION_STATES: readonly ScreenState[] = [
     getLayoutRoot: (page) => getButton(page, history.delete),
     expectedTexts: [history.delete],
   },
-  { name: 'settings', route: '/settings', expectedTexts: [settings.healthAccessStates.unknown] },
+  { name: 'settings', route: '/settings', expectedTexts: [settings.healthAccessStates.granted] },
   {
     name: 'settings-health-unavailable',
     route: '/settings',

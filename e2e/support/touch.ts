@@ -12,6 +12,7 @@ export interface Touch extends Point {
 }
 
 const DRAG_STEP_COUNT = 4;
+const DRAG_REST_SECONDS = 0.2;
 
 /** `xRatio` and `yRatio` run from 0 to 1 across the element's box. */
 export async function getPoint(locator: Locator, xRatio = 0.5, yRatio = 0.5): Promise<Point> {
@@ -57,7 +58,12 @@ export async function dragFinger(page: Page, start: Point, offset: Point): Promi
   for (let step = 2; step <= DRAG_STEP_COUNT; step += 1) {
     await dispatchTouch(session, 'touchMove', getTouches(step));
   }
-  await dispatchTouch(session, 'touchEnd', []);
+  // The finger lifts at rest. After a fling, Chromium takes the next tap as a request to stop it.
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+    timestamp: Date.now() / 1000 + DRAG_REST_SECONDS,
+  });
 }
 
 export async function swipeLeft(locator: Locator): Promise<void> {
