@@ -73,6 +73,7 @@ export const strings = {
       me: { label: 'I serve', shortLabel: 'I serve' },
       opp: { label: 'Opponent serves', shortLabel: 'They serve' },
     },
+    paused: 'Paused',
     workoutStates: { recording: 'Workout recording', paused: 'Workout paused' },
   },
 

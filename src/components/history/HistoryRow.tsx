@@ -6,8 +6,9 @@ import { spacing } from '../../constants/theme';
 import { useColors } from '../../contexts/ThemeContext';
 import { formatMatchDate } from '../../utils/dateFormat';
 import { formatMetrics } from '../../utils/metricsFormat';
-import { formatScore, getMatchResult } from '../../utils/scoreFormat';
+import { getMatchResult } from '../../utils/scoreFormat';
 import { CourtThumbnail } from '../court/CourtPicture';
+import { ScoreText } from '../shared/ScoreText';
 import { Icon } from '../ui/Icon';
 import { RowLeading } from '../ui/RowLeading';
 import { Tag } from '../ui/Tag';
@@ -50,9 +51,7 @@ export function HistoryRow(props: HistoryRowProps): ReactElement {
             {formatMatchDate(entry.startedAt, dateContext)}
           </Text>
           {match && (
-            <Text variant="scoreSmall" style={styles.score}>
-              {formatScore(match)}
-            </Text>
+            <ScoreText match={match} fontSizes={{ regular: 18, long: 15 }} style={styles.score} />
           )}
         </View>
         {metrics !== '' && (
@@ -80,6 +79,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   lineStart: { flexGrow: 1, flexShrink: 1 },
-  score: { flexShrink: 1, fontSize: 18 },
+  score: { flexShrink: 1 },
   metrics: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

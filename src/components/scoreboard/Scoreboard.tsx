@@ -28,6 +28,16 @@ function MatchStatus({ match, workoutState }: Pick<ScoreboardModel, 'match' | 'w
       </Text>
       <View style={styles.timeLine}>
         {workoutState && <WorkoutMark state={workoutState} color={scoreboardColors.heartRate} />}
+        {workoutState === 'paused' && (
+          <Text
+            aria-hidden
+            variant="caption"
+            color={scoreboardColors.heartRate}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {strings.scoreboard.paused}
+          </Text>
+        )}
         <ElapsedTime match={match} maxFontSizeMultiplier={MAX_FONT_SCALE} />
       </View>
     </>
@@ -88,8 +98,9 @@ const styles = StyleSheet.create({
   status: { flex: 1 },
   timeLine: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
+    columnGap: spacing.xs,
   },
 });

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { type ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { sportNames } from '../../constants/sportStrings';
 import { strings } from '../../constants/strings';
 import { radius, spacing } from '../../constants/theme';
@@ -25,6 +25,12 @@ export function MatchSetup({ sport, workout, ...setup }: MatchSetupModel): React
   const spareHeight = useWindowDimensions().height - COURT_HEIGHT.controls;
   const courtHeight = Math.min(Math.max(spareHeight, COURT_HEIGHT.min), COURT_HEIGHT.max);
 
+  // On a short screen the warning takes the room of the toggle that it explains.
+  const scrollView = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (workout.warning) scrollView.current?.scrollToEnd();
+  }, [workout.warning]);
+
   return (
     <Screen
       header={<ScreenHeader title={sportNames[sport]} onBack={setup.onBack} />}
@@ -35,7 +41,7 @@ export function MatchSetup({ sport, workout, ...setup }: MatchSetupModel): React
         </>
       }
     >
-      <ScrollContent>
+      <ScrollContent ref={scrollView}>
         <Card>
           <CourtPicture sport={sport} lineRatio={0.016} style={{ height: courtHeight }} />
           <Text variant="caption" isSecondary style={styles.rules}>

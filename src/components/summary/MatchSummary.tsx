@@ -5,7 +5,6 @@ import { spacing } from '../../constants/theme';
 import { useColors } from '../../contexts/ThemeContext';
 import type { MatchSummaryModel, SummaryActions } from '../../hooks/screens/useMatchSummary';
 import { type MatchStatistics, type RuleVersion, SIDES } from '../../scoring';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Screen, ScreenHeader, ScrollContent } from '../ui/Screen';
@@ -72,7 +71,11 @@ export function MatchSummary(summary: MatchSummaryModel): ReactElement {
       <ScrollContent>
         <ResultCard {...summary} />
         <MetricTiles {...summary} />
-        {summary.hasWorkoutSaveFailed && <Banner text={texts.workoutRetry} />}
+        {summary.hasWorkoutSaveFailed && (
+          <Text variant="caption" isSecondary isCentered>
+            {texts.workoutRetry}
+          </Text>
+        )}
         {statistics && <StatisticsCard statistics={statistics} ruleVersion={match.ruleVersion} />}
       </ScrollContent>
     </Screen>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { strings } from '../../constants/strings';
@@ -40,18 +40,20 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
   return (
     <SafeColumn>
       {header}
-      <View style={styles.fill}>
-        {children}
-        {message && <Banner text={message} style={styles.message} />}
-      </View>
+      <View style={styles.fill}>{children}</View>
+      {message && <Banner text={message} style={styles.message} />}
       {footer && <View style={styles.footer}>{footer}</View>}
     </SafeColumn>
   );
 }
 
-export function ScrollContent({ children }: ChildrenProps): ReactElement {
+interface ScrollContentProps extends ChildrenProps {
+  readonly ref?: Ref<ScrollView>;
+}
+
+export function ScrollContent({ ref, children }: ScrollContentProps): ReactElement {
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={styles.scrollContent}>
+    <ScrollView ref={ref} tabIndex={0} contentContainerStyle={styles.scrollContent}>
       {children}
     </ScrollView>
   );
@@ -84,7 +86,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
-  message: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.md },
+  message: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -15,13 +15,15 @@ export function WatchConfirmation({
   onCancel,
 }: ConfirmationModel): ReactElement {
   const header = (
-    <Text role="heading" variant="labelSmall" isCentered style={styles.title}>
-      {title}
-    </Text>
+    <>
+      <Text role="heading" variant="labelSmall" isCentered style={styles.title}>
+        {title}
+      </Text>
+      <WatchCaption>{body}</WatchCaption>
+    </>
   );
   return (
     <WatchList header={header} onBack={onCancel}>
-      <WatchCaption>{body}</WatchCaption>
       <View style={styles.buttons}>
         <IconButton icon="cancel" label={strings.cancel} variant="secondary" onPress={onCancel} />
         <IconButton icon="confirm" label={confirmLabel} variant="danger" onPress={onConfirm} />
@@ -31,6 +33,6 @@ export function WatchConfirmation({
 }
 
 const styles = StyleSheet.create({
-  title: { maxWidth: 124, marginTop: spacing.sm },
+  title: { maxWidth: 124, marginTop: spacing.xs },
   buttons: { flexDirection: 'row', justifyContent: 'center', gap: spacing.md },
 });

@@ -7,9 +7,10 @@ import { useColors } from '../../contexts/ThemeContext';
 import type { HistoryModel } from '../../hooks/screens/useHistory';
 import { formatMatchDate } from '../../utils/dateFormat';
 import { formatMetrics } from '../../utils/metricsFormat';
-import { formatScore, getMatchResult } from '../../utils/scoreFormat';
+import { getMatchResult } from '../../utils/scoreFormat';
 import { DeletableRow, type HistoryRowProps } from '../history/DeletableRow';
 import { getHistoryPlaceholder } from '../history/getHistoryPlaceholder';
+import { ScoreText } from '../shared/ScoreText';
 import { Text } from '../ui/Text';
 import { WatchEmptyState } from './ui/WatchEmptyState';
 import { WatchCaption, WatchScreen, WatchTitle } from './ui/WatchScreen';
@@ -35,11 +36,7 @@ function WatchHistoryRow(props: HistoryRowProps) {
             </Text>
           )}
         </View>
-        {match && (
-          <Text variant="scoreSmall" style={styles.score}>
-            {formatScore(match)}
-          </Text>
-        )}
+        {match && <ScoreText match={match} fontSizes={{ regular: 17, long: 14 }} />}
         <Text variant="tag" isSecondary>
           {details.filter(Boolean).join('\n')}
         </Text>
@@ -89,5 +86,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.xs,
   },
-  score: { fontSize: 17, lineHeight: 21 },
 });

@@ -7,10 +7,9 @@ import { useColors } from '../../contexts/ThemeContext';
 import type { MatchSummaryModel, SummaryActions } from '../../hooks/screens/useMatchSummary';
 import { formatDuration } from '../../utils/duration';
 import { formatMetrics } from '../../utils/metricsFormat';
-import { formatScore } from '../../utils/scoreFormat';
+import { ScoreText } from '../shared/ScoreText';
 import { MomentumChart } from '../summary/MomentumChart';
 import { StatisticBars } from '../summary/StatisticBars';
-import { Banner } from '../ui/Banner';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -21,7 +20,6 @@ const texts = strings.summary;
 
 function Result({ match, result, playingMinutes, metrics }: MatchSummaryModel) {
   const colors = useColors();
-  const score = formatScore(match);
   const workout = metrics === 'pending' ? texts.savingWorkout : formatMetrics(metrics);
   return (
     <>
@@ -38,9 +36,7 @@ function Result({ match, result, playingMinutes, metrics }: MatchSummaryModel) {
       >
         {texts.headlines[result]}
       </Text>
-      <Text variant="scoreSmall" isCentered>
-        {score}
-      </Text>
+      <ScoreText match={match} fontSizes={{ regular: 19, long: 13 }} isCentered />
       <Text variant="tag" isSecondary isCentered>
         {[formatDuration(playingMinutes), workout].filter(Boolean).join(' · ')}
       </Text>
@@ -77,8 +73,8 @@ export function WatchMatchSummary(summary: MatchSummaryModel): ReactElement {
           </View>
         </>
       )}
-      <WatchCaption>{`${sportNames[match.sport]} · ${summary.date}`}</WatchCaption>
-      {summary.hasWorkoutSaveFailed && <Banner text={texts.workoutRetry} isCompact />}
+      <WatchCaption>{`${sportNames[match.sport]}\n${summary.date}`}</WatchCaption>
+      {summary.hasWorkoutSaveFailed && <WatchCaption>{texts.workoutRetry}</WatchCaption>}
       {statistics && (
         <View style={styles.statistics}>
           <MomentumChart statistics={statistics} ruleVersion={match.ruleVersion} height={48} />
