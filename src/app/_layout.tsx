@@ -21,6 +21,11 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
   return <ProblemScreen problem="renderFailed" onRetry={retry} onBack={exitApp} />;
 }
 
+/** Leads home, because a screen that failed is likely to fail again. */
+function ScreenErrorBoundary(): ReactElement {
+  return <ProblemScreen problem="renderFailed" />;
+}
+
 export default function RootLayout(): ReactElement {
   const { background } = useColors();
   useMessageLifecycle();
@@ -28,7 +33,10 @@ export default function RootLayout(): ReactElement {
   return (
     <>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }}>
+      <Stack
+        unstable_screenErrorBoundary={ScreenErrorBoundary}
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }}
+      >
         <Stack.Screen name="index" />
         <Stack.Screen name="scoreboard" options={MATCH_OPTIONS} />
         <Stack.Screen name="summary" options={MATCH_OPTIONS} />
