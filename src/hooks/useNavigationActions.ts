@@ -1,5 +1,5 @@
 import { type Href, router, useIsFocused, useNavigation } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { BackHandler } from 'react-native';
 
 export function goHome(): void {
@@ -14,8 +14,12 @@ export function exitApp(): void {
 /** Returns a function that closes this screen, and nothing more when it is called twice. */
 export function useGoBack(): () => void {
   const navigation = useNavigation();
+  // `isFocused` can stay true until the navigator's next commit.
+  const hasGoneBack = useRef(false);
   return () => {
-    if (navigation.isFocused()) navigation.goBack();
+    if (hasGoneBack.current || !navigation.isFocused()) return;
+    hasGoneBack.current = true;
+    navigation.goBack();
   };
 }
 
