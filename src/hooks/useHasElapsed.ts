@@ -1,16 +1,13 @@
 import { useEffect, useState } from 'react';
 
-/** Returns whether `durationMs` has passed since the mount or the last change of `resetKey`. */
-export function useHasElapsed(durationMs: number, resetKey?: unknown): boolean {
-  const [hasElapsed, setHasElapsed] = useState(false);
+/** Returns whether `durationMs` has passed since the mount or the last rise of `revision`. */
+export function useHasElapsed(durationMs: number, revision = 0): boolean {
+  const [elapsedRevision, setElapsedRevision] = useState<number | null>(null);
 
   useEffect(() => {
-    const timer = setTimeout(() => setHasElapsed(true), durationMs);
-    return () => {
-      clearTimeout(timer);
-      setHasElapsed(false);
-    };
-  }, [durationMs, resetKey]);
+    const timer = setTimeout(() => setElapsedRevision(revision), durationMs);
+    return () => clearTimeout(timer);
+  }, [durationMs, revision]);
 
-  return hasElapsed;
+  return elapsedRevision === revision;
 }

@@ -104,7 +104,7 @@ export function getWorkoutState(match: MatchDetail): WorkoutState | null {
 function useKeepScreenOn(match: MatchDetail): void {
   const { keepAwake } = useServices();
   const keepScreenOn = useStore(useStores().settingsStore, (state) => state.settings.keepScreenOn);
-  const isIdle = useHasElapsed(IDLE_TIMEOUT_MS, match.events.length);
+  const isIdle = useHasElapsed(IDLE_TIMEOUT_MS, match.eventRevision);
   const shouldHold = keepScreenOn && !isIdle && match.status === 'active';
 
   useEffect(() => {
