@@ -91,6 +91,16 @@ export function formatScore(match: ScoredMatch): string {
   return formatColumns(getPlayedColumns(match));
 }
 
+/** For example "Tennis · 6-4". A score of more than `inlineColumnLimit` parts starts a new line. */
+export function formatLabeledScore(
+  label: string,
+  columns: readonly ScoreColumn[],
+  inlineColumnLimit: number,
+): string {
+  if (columns.length === 0) return label;
+  return label + (columns.length > inlineColumnLimit ? '\n' : ' · ') + formatColumns(columns);
+}
+
 export function formatSportAndScore(match: ScoredMatch): string {
   return `${sportNames[match.sport]} at ${formatScore(match)}`;
 }

@@ -6,7 +6,7 @@ import { strings } from '../../constants/strings';
 import { scoreboardColors, spacing } from '../../constants/theme';
 import { ThemeContext } from '../../contexts/ThemeContext';
 import type { ScoreboardModel } from '../../hooks/screens/useScoreboard';
-import { formatColumns, getCompletedColumns } from '../../utils/scoreFormat';
+import { formatLabeledScore, getCompletedColumns } from '../../utils/scoreFormat';
 import { ElapsedTime } from '../shared/ElapsedTime';
 import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
@@ -20,11 +20,10 @@ const FOOTER_BUTTON = { variant: 'secondary', size: 56 } as const;
 const MAX_FONT_SCALE = 1.3;
 
 function MatchStatus({ match, workoutState }: Pick<ScoreboardModel, 'match' | 'workoutState'>) {
-  const title = [sportNames[match.sport], formatColumns(getCompletedColumns(match))];
   return (
     <>
       <Text role="heading" variant="labelSmall" isCentered maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {title.filter(Boolean).join(' · ')}
+        {formatLabeledScore(sportNames[match.sport], getCompletedColumns(match), 2)}
       </Text>
       <View style={styles.timeLine}>
         {workoutState && <WorkoutMark state={workoutState} color={scoreboardColors.heartRate} />}

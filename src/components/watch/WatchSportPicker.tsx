@@ -4,18 +4,11 @@ import { strings } from '../../constants/strings';
 import { useColors } from '../../contexts/ThemeContext';
 import type { SportPickerModel } from '../../hooks/screens/useSportPicker';
 import { exitApp } from '../../hooks/useNavigationActions';
-import type { ScoredMatch } from '../../services/match/matchDetail';
-import { formatScore, getPlayedColumns } from '../../utils/scoreFormat';
+import { formatLabeledScore, getPlayedColumns } from '../../utils/scoreFormat';
 import { CourtThumbnail } from '../court/CourtPicture';
 import { Icon } from '../ui/Icon';
 import { Chip } from './ui/Chip';
 import { WatchScreen, WatchTitle } from './ui/WatchScreen';
-
-/** A score of several parts gets a line of its own. */
-function formatResumeLabel(match: ScoredMatch): string {
-  const separator = getPlayedColumns(match).length > 1 ? '\n' : ' · ';
-  return sportNames[match.sport] + separator + formatScore(match);
-}
 
 export function WatchSportPicker({
   resume,
@@ -32,7 +25,11 @@ export function WatchSportPicker({
           aria-label={resume.accessibilityLabel}
           leading={<Icon name="resume" size={26} color={primary} />}
           label={strings.picker.resume}
-          secondaryLabel={formatResumeLabel(resume.match)}
+          secondaryLabel={formatLabeledScore(
+            sportNames[resume.match.sport],
+            getPlayedColumns(resume.match),
+            1,
+          )}
           isHighlighted
           onPress={resume.onPress}
         />

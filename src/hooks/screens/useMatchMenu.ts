@@ -4,7 +4,7 @@ import { strings } from '../../constants/strings';
 import { useStores } from '../../contexts/StoresContext';
 import type { Sport } from '../../scoring';
 import type { MatchDetail } from '../../services/match/matchDetail';
-import { formatBestOf, formatScore } from '../../utils/scoreFormat';
+import { formatBestOf, formatLabeledScore, getPlayedColumns } from '../../utils/scoreFormat';
 import { goHome, useGoBack } from '../useNavigationActions';
 import { getWorkoutState } from './useScoreboard';
 
@@ -36,7 +36,11 @@ export function useMatchMenu(match: MatchDetail): MatchMenuModel {
 
   return {
     sport: match.sport,
-    subtitle: `${formatBestOf(match.ruleVersion, match.bestOf)} · ${formatScore(match)}`,
+    subtitle: formatLabeledScore(
+      formatBestOf(match.ruleVersion, match.bestOf),
+      getPlayedColumns(match),
+      2,
+    ),
     actions: [
       ...(workoutState ? [workoutAction] : []),
       { label: strings.menu.resumeLater, icon: 'later', onPress: goHome },
