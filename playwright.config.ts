@@ -14,6 +14,7 @@ export default defineConfig({
   use: {
     baseURL,
     viewport: { width: 390, height: 844 },
+    actionTimeout: 20_000,
     hasTouch: true,
     locale: 'en-US',
     timezoneId: 'UTC',
