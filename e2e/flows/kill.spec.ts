@@ -1,7 +1,8 @@
 // This proves that the app commits a point before it shows it, not how a phone's storage behaves.
-import { type BrowserContext, type Page, chromium, expect, test } from '@playwright/test';
+import { type BrowserContext, type Page, expect, test } from '@playwright/test';
 import type { Side } from '../../src/scoring';
 import { launchApp } from '../support/app';
+import { launchProfile } from '../support/launchProfile';
 import { tapRallies } from '../support/touch';
 
 /** A first game of squash at 10-10. Alternate rallies never end it, so its points count them. */
@@ -58,22 +59,14 @@ async function tapUntilKilled(page: Page, initialCount: number, killAtCount: num
   return shownCount;
 }
 
-test('every point that was shown survives SIGKILL during rapid taps', async ({
-  launchOptions,
-}, testInfo) => {
-  async function launchProfile(): Promise<Page> {
-    const profileDirectory = testInfo.outputPath('profile');
-    const context = await chromium.launchPersistentContext(profileDirectory, launchOptions);
-    return context.newPage();
-  }
-
-  let page = await launchProfile();
+test('every point that was shown survives SIGKILL during rapid taps', async ({ launchOptions }) => {
+  let page = await launchProfile(launchOptions);
   await launchApp(page, '/scoreboard', MATCH);
   for (const pointCount of POINT_COUNTS_BEFORE_KILL) {
     const initialCount = await readPointCount(page);
     const shownCount = await tapUntilKilled(page, initialCount, initialCount + pointCount);
 
-    page = await launchProfile();
+    page = await launchProfile(launchOptions);
     await launchApp(page, '/scoreboard', {});
     expect(await readPointCount(page)).toBeGreaterThanOrEqual(shownCount);
   }
