@@ -10,7 +10,7 @@ import type { Sql } from '../src/services/database/connection';
 import { insertEvent } from '../src/services/database/eventTable';
 import { updateMatch } from '../src/services/database/matchTable';
 import {
-  type MatchSetup,
+  type StartOptions,
   abandonMatch,
   dismissSummary,
   startMatch,
@@ -62,7 +62,7 @@ function generateRallyWinners(config: MatchConfig, seed: number): Side[] {
 export async function insertPlayedMatch(
   sql: Sql,
   matchId: string,
-  setup: MatchSetup,
+  setup: StartOptions,
   rallyWinners: readonly Side[],
   startedAt: number,
 ): Promise<void> {

@@ -1,10 +1,11 @@
 import { hideAsync } from 'expo-splash-screen';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ProblemScreen } from './components/shared/ProblemScreen';
 import { darkColors, lightColors, watchColors } from './constants/theme';
+import { PressHistoryContext } from './contexts/PressHistoryContext';
 import { ServicesContext, useServices } from './contexts/ServicesContext';
 import { StoresContext } from './contexts/StoresContext';
 import { ThemeContext } from './contexts/ThemeContext';
@@ -15,6 +16,7 @@ import { NewerDatabaseError } from './services/database/migrations';
 import type { Services } from './services/services';
 import { openStores } from './store/stores';
 import { startWorkoutSync } from './store/workoutSync/startWorkoutSync';
+import { createPressHistory } from './utils/clickThrough';
 
 /** Keeps the splash until the fonts and the database are ready. */
 function StoresProvider({ children }: { children: ReactNode }) {
@@ -50,13 +52,16 @@ interface AppProvidersProps {
 }
 
 export function AppProviders({ services, children }: AppProvidersProps): ReactElement {
+  const [pressHistory] = useState(createPressHistory);
   const phoneColors = useColorScheme() === 'dark' ? darkColors : lightColors;
   const colors = services.formFactor === 'watch' ? watchColors : phoneColors;
   return (
     <ServicesContext value={services}>
       <ThemeContext value={colors}>
         <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
-          <StoresProvider>{children}</StoresProvider>
+          <PressHistoryContext value={pressHistory}>
+            <StoresProvider>{children}</StoresProvider>
+          </PressHistoryContext>
         </GestureHandlerRootView>
       </ThemeContext>
     </ServicesContext>

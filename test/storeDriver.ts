@@ -1,6 +1,6 @@
 import type { ScoringEvent } from '../src/scoring';
 import type { HistoryEntry } from '../src/services/match/history';
-import type { MatchSetup } from '../src/services/match/lifecycleCommands';
+import type { StartOptions } from '../src/services/match/lifecycleCommands';
 import type { MatchDetail } from '../src/services/match/matchDetail';
 import type { MatchStoreState } from '../src/store/matchStore';
 import type { MessageCode } from '../src/store/messageStore';
@@ -13,7 +13,7 @@ export const START_TIME = Date.UTC(2026, 5, 1, 10);
 export const MINUTE_MS = 60_000;
 
 /** A single game to 11. */
-export const SHORT_MATCH: MatchSetup = { sport: 'tableTennis', bestOf: 1, firstServer: 'me' };
+export const SHORT_MATCH: StartOptions = { sport: 'tableTennis', bestOf: 1, firstServer: 'me' };
 
 /** Gives each test of the file fake timers at `START_TIME`, and silences the logged failures. */
 export function configureStoreTests(): void {
@@ -76,7 +76,7 @@ export class StoreDriver {
     return this.stores.healthAccessStore.getState().setRecordWorkout(true);
   }
 
-  startMatch(setup: Partial<MatchSetup> = {}): Promise<boolean> {
+  startMatch(setup: Partial<StartOptions> = {}): Promise<boolean> {
     return this.matchState.startMatch({ ...SHORT_MATCH, ...setup });
   }
 

@@ -29,7 +29,7 @@ export const SCOREBOARD_STATES: readonly ScreenState[] = [
     name: 'scoreboard-workout-recording',
     route: '/scoreboard',
     options: { ...MATCHES.tennisSecondSet, workout: 'on' },
-    expectedTexts: ['Game point', scoreboard.workoutStates.recording],
+    expectedTexts: ['Game point', scoreboard.recordingStatuses.recording],
   },
   {
     name: 'scoreboard-workout-paused',
@@ -39,7 +39,7 @@ export const SCOREBOARD_STATES: readonly ScreenState[] = [
       await openMenu(page);
       await getButton(page, strings.menu.pauseWorkout).tap();
     },
-    expectedTexts: [scoreboard.workoutStates.paused],
+    expectedTexts: [scoreboard.recordingStatuses.paused],
   },
   {
     name: 'scoreboard-advantage',

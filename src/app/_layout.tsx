@@ -1,4 +1,4 @@
-import { type ErrorBoundaryProps, Stack } from 'expo-router';
+import { DefaultTheme, type ErrorBoundaryProps, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { ProblemScreen } from '../components/shared/ProblemScreen';
@@ -31,11 +31,11 @@ export default function RootLayout(): ReactElement {
   useMessageLifecycle();
 
   return (
-    <>
+    <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
       <StatusBar style="auto" />
       <Stack
         unstable_screenErrorBoundary={ScreenErrorBoundary}
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }}
+        screenOptions={{ headerShown: false }}
       >
         <Stack.Screen name="index" />
         <Stack.Screen name="scoreboard" options={MATCH_OPTIONS} />
@@ -45,6 +45,6 @@ export default function RootLayout(): ReactElement {
         <Stack.Screen name="confirm-abandon" options={OVERLAY_OPTIONS} />
         <Stack.Screen name="confirm-delete" options={OVERLAY_OPTIONS} />
       </Stack>
-    </>
+    </ThemeProvider>
   );
 }

@@ -39,6 +39,8 @@ export const strings = {
   picker: {
     newMatch: 'New match',
     resume: 'Resume',
+    resumeLabel: (sport: string, score: string, server: string) =>
+      `Resume ${sport} at ${score}. ${server} serving`,
     lastPlayed: 'Last played',
     matchCount: (count: number) => pluralize(count, 'match', 'matches'),
   },
@@ -74,7 +76,7 @@ export const strings = {
       opp: { label: 'Opponent serves', shortLabel: 'They serve' },
     },
     paused: 'Paused',
-    workoutStates: { recording: 'Workout recording', paused: 'Workout paused' },
+    recordingStatuses: { recording: 'Workout recording', paused: 'Workout paused' },
   },
 
   menu: {
@@ -86,12 +88,12 @@ export const strings = {
 
   confirmations: {
     endTitle: 'End this match?',
-    endBody: (match: string) => `${match}. It goes to History as abandoned, with no winner.`,
+
     abandonTitle: 'Abandon the current match?',
-    abandonBody: (match: string) => `${match} is unfinished. It goes to History, with no winner.`,
+    abandonBody: 'It goes to History, with no winner.',
     abandon: 'Abandon and start',
     deleteTitle: 'Delete this match?',
-    deleteBody: (match: string) => `${match}. This can’t be undone.`,
+    deleteBody: (date: string) => `${date}. This can’t be undone.`,
   },
 
   summary: {

@@ -108,7 +108,7 @@ export const fixedColors = {
   onWarning: palette.amber950,
 } as const;
 
-export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 32 } as const;
 
 export const radius = { sm: 8, control: 14, card: 16, sheet: 24, full: 999 } as const;
 

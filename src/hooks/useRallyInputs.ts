@@ -1,5 +1,7 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
+import type { GestureResponderEvent } from 'react-native';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import { PressHistoryContext } from '../contexts/PressHistoryContext';
 import type { BySide, Side } from '../scoring';
 
 const LONG_PRESS_MS = 600;
@@ -9,23 +11,19 @@ const MENU_SWIPE_DISTANCE = 56;
 
 export interface RallyInput {
   readonly gesture: ComposedGesture;
+  /** A gesture sees only its own view's fingers, while this event lists all on the screen. */
+  onTouchStart(event: GestureResponderEvent): void;
   /** These two are for accessibility actions, which replace the gestures. */
   onRally(): void;
   onOpenMenu(): void;
 }
 
-/** Notices several fingers, on one half or across both, until the last of them has ended. */
+/** Remembers whether the latest finger joined another, until the next finger comes down alone. */
 function createMultiTouchTracker() {
-  const touchedSides = new Set<Side>();
   let isMultiTouch = false;
   return {
-    addTouches(side: Side, touchCount: number) {
-      touchedSides.add(side);
-      if (touchCount > 1 || touchedSides.size > 1) isMultiTouch = true;
-    },
-    endTouches(side: Side) {
-      touchedSides.delete(side);
-      if (touchedSides.size === 0) isMultiTouch = false;
+    recordTouchStart({ nativeEvent }: GestureResponderEvent) {
+      isMultiTouch = nativeEvent.touches.length > 1;
     },
     isMultiTouch: () => isMultiTouch,
   };
@@ -36,6 +34,7 @@ export function useRallyInputs(
   onRally: (side: Side) => void,
   onOpenMenu: () => void,
 ): BySide<RallyInput> {
+  const pressHistory = use(PressHistoryContext);
   const [tracker] = useState(createMultiTouchTracker);
 
   function createInput(side: Side): RallyInput {
@@ -44,11 +43,11 @@ export function useRallyInputs(
       .runOnJS(true)
       .maxDuration(LONG_PRESS_MS)
       .maxDistance(MAX_TAP_DISTANCE)
-      .onTouchesDown((event) => tracker.addTouches(side, event.numberOfTouches))
-      .onEnd((_event, isSuccess) => {
-        if (isSuccess && !tracker.isMultiTouch()) onRally(side);
-      })
-      .onFinalize(() => tracker.endTouches(side));
+      .onEnd(({ absoluteX: x, absoluteY: y }, isSuccess) => {
+        const press = { controlId: side, x, y, time: performance.now() };
+        if (isSuccess && !tracker.isMultiTouch() && !pressHistory.isClickThrough(press))
+          onRally(side);
+      });
 
     const longPress = Gesture.LongPress()
       .withTestId(`long-press-${side}`)
@@ -67,6 +66,7 @@ export function useRallyInputs(
 
     return {
       gesture: Gesture.Race(tap, longPress, leftSwipe),
+      onTouchStart: tracker.recordTouchStart,
       onRally: () => onRally(side),
       onOpenMenu,
     };

@@ -121,7 +121,7 @@ function getOpeningServer(state: GameMatchState, lastGameWinner: Side): Side {
   return completedGames.length % 2 === 0 ? firstServer : getOpponent(firstServer);
 }
 
-export function describeGameMatch(state: GameMatchState): Omit<ScoreState, 'hint'> {
+export function getGameScoreState(state: GameMatchState): Omit<ScoreState, 'hint'> {
   const { rules, points, serve } = state;
   return {
     points,

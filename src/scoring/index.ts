@@ -1,5 +1,5 @@
 export { type MatchState, applyEvent, applyEvents, createInitialState } from './matchState';
-export { hasSets } from './rules';
+export { hasSets, hasStarPoint } from './rules';
 export { getScoreState, replayEvents } from './scoreState';
 export { selectRuleVersion } from './selectRuleVersion';
 export { getServeChoice } from './serveChoice';

@@ -29,7 +29,7 @@ export interface GameRules {
   readonly endSwitch: { readonly midGamePoints: number; readonly hasInterval: boolean } | null;
 }
 
-export type Rules = SetRules | GameRules;
+type Rules = SetRules | GameRules;
 
 const TENNIS: SetRules = {
   structure: 'sets',
@@ -118,6 +118,11 @@ export const RULES: Readonly<Record<RuleVersion, Rules>> = {
     endSwitch: null,
   },
 };
+
+export function hasStarPoint(ruleVersion: RuleVersion): boolean {
+  const rules = RULES[ruleVersion];
+  return rules.structure === 'sets' && rules.capPoint === 'starPoint';
+}
 
 export function hasSets(ruleVersion: RuleVersion): boolean {
   return RULES[ruleVersion].structure === 'sets';

@@ -1,15 +1,15 @@
-import { describeGameMatch } from './gameScoring';
+import { getGameScoreState } from './gameScoring';
 import { getGameMatchHint, getSetMatchHint } from './hint';
 import { type MatchState, applyEvents } from './matchState';
-import { describeSetMatch } from './setScoring';
+import { getSetScoreState } from './setScoring';
 import type { ScoreState, ScoringEvent } from './types';
 
 export function getScoreState(state: MatchState): ScoreState {
   if (state.structure === 'sets') {
-    const score = describeSetMatch(state);
+    const score = getSetScoreState(state);
     return { hint: state.winner ? null : getSetMatchHint(state, score.phase), ...score };
   }
-  const score = describeGameMatch(state);
+  const score = getGameScoreState(state);
   return { hint: state.winner ? null : getGameMatchHint(state, score.phase), ...score };
 }
 

@@ -120,7 +120,7 @@ function getNotice(state: SetMatchState): Notice | null {
   return (pointCount - firstPoint) % interval === 0 ? 'switchEnds' : null;
 }
 
-export function describeSetMatch(state: SetMatchState): Omit<ScoreState, 'hint'> {
+export function getSetScoreState(state: SetMatchState): Omit<ScoreState, 'hint'> {
   return {
     points: state.points,
     games: state.games,

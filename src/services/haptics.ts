@@ -1,16 +1,18 @@
-import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
+import {
+  ImpactFeedbackStyle,
+  NotificationFeedbackType,
+  impactAsync,
+  notificationAsync,
+} from 'expo-haptics';
 
 export interface Haptics {
   playPoint(): void;
   playUndo(): void;
 }
 
-function playImpact(style: ImpactFeedbackStyle): void {
-  // A device without a haptic engine rejects; scoring continues without the feedback.
-  impactAsync(style).catch(() => {});
-}
-
+// A device without a haptic engine rejects; scoring continues without the feedback.
 export const deviceHaptics: Haptics = {
-  playPoint: () => playImpact(ImpactFeedbackStyle.Light),
-  playUndo: () => playImpact(ImpactFeedbackStyle.Heavy),
+  playPoint: () => void impactAsync(ImpactFeedbackStyle.Light).catch(() => {}),
+  // A pattern of pulses, which differs from a point even without amplitude control.
+  playUndo: () => void notificationAsync(NotificationFeedbackType.Warning).catch(() => {}),
 };

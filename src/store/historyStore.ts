@@ -46,10 +46,7 @@ export function createHistoryStore(
       const entries = await reportFailure('matchNotDeleted', commit);
       if (!entries) return;
       set({ entries, hasLoadFailed: false });
-      const { currentMatch } = matchStore.getState();
-      if (currentMatch?.id === matchId && currentMatch.status !== 'active') {
-        matchStore.setState({ currentMatch: null });
-      }
+      matchStore.getState().evictMatch(matchId);
     },
 
     async loadEndedMatch(matchId) {

@@ -4,7 +4,7 @@ import type { Sql } from '../services/database/connection';
 import type { Database } from '../services/database/database';
 import { selectMatchRow } from '../services/database/matchTable';
 import {
-  type MatchSetup,
+  type StartOptions,
   abandonMatch,
   dismissSummary,
   startMatch,
@@ -24,14 +24,18 @@ export interface MatchStoreState {
   /** The active match, or the one that ended last since launch. Always a committed state. */
   readonly currentMatch: MatchDetail | null;
   /** Resolves to whether a match was created. */
-  startMatch(setup: MatchSetup): Promise<boolean>;
+  startMatch(setup: StartOptions): Promise<boolean>;
   appendEvent(matchId: string, event: ScoringEvent): Promise<void>;
   undoEvent(matchId: string): Promise<void>;
   undoWin(matchId: string): Promise<void>;
   abandonMatch(matchId: string): Promise<void>;
   dismissSummary(matchId: string): Promise<void>;
   setWorkoutPaused(matchId: string, isPaused: boolean): Promise<void>;
-  /** Commits `command`, and publishes its result if that is the current match. */
+  /** Publishes a committed state, if it is one of the current match. */
+  publishMatch(match: MatchDetail): void;
+  /** Stops publishing an ended match that has been deleted. */
+  evictMatch(matchId: string): void;
+  /** Commits `command` and publishes its result. */
   runCommand(failureCode: MessageCode, command: MatchCommand): Promise<MatchDetail | null>;
 }
 
@@ -54,7 +58,7 @@ export function createMatchStore(
   return createStore<MatchStoreState>((set, get) => {
     async function runCommand(failureCode: MessageCode, command: MatchCommand) {
       const match = await reportFailure(failureCode, database.transact(command));
-      if (match && match.id === get().currentMatch?.id) set({ currentMatch: match });
+      if (match) get().publishMatch(match);
       return match;
     }
 
@@ -82,6 +86,16 @@ export function createMatchStore(
     return {
       currentMatch: initialMatch,
       runCommand,
+
+      publishMatch(match) {
+        if (match.id === get().currentMatch?.id) set({ currentMatch: match });
+      },
+
+      evictMatch(matchId) {
+        const { currentMatch } = get();
+        if (currentMatch?.id === matchId && currentMatch.status !== 'active')
+          set({ currentMatch: null });
+      },
 
       async startMatch(setup) {
         const now = clock.now();

@@ -1,6 +1,6 @@
 import { hintTexts, noticeTexts } from '../constants/sportStrings';
 import { strings } from '../constants/strings';
-import { type ScoreState, getOpponent } from '../scoring';
+import { type ScoreState, getOpponent, hasStarPoint } from '../scoring';
 import type { MatchDetail } from '../services/match/matchDetail';
 
 export interface HintText {
@@ -22,9 +22,7 @@ function formatHint({ ruleVersion, score: { hint, deuceCount } }: MatchDetail): 
   if (!hint) return null;
   // Counting the deuces lets padel players see the Star Point coming.
   const isCounted =
-    ruleVersion === 'padel-star-point' &&
-    deuceCount > 1 &&
-    (hint === 'deuce' || hint === 'advantage');
+    hasStarPoint(ruleVersion) && deuceCount > 1 && (hint === 'deuce' || hint === 'advantage');
   return isCounted ? `${hintTexts[hint]} ${deuceCount}` : hintTexts[hint];
 }
 

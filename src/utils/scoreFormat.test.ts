@@ -43,7 +43,7 @@ describe('formatPoints', () => {
 describe('formatScore', () => {
   it.each([
     ['a match without a rally', [], '0-0'],
-    ['the first game', parseRallies('mmo'), '0-0, 30-15'],
+    ['the first game', parseRallies('mmo'), '0-0 (30-15)'],
     ['a match between games', buildRalliesToGames(3, 2), '3-2'],
     ['a match between sets', ONE_SET_ALL, '6-4, 3-6'],
     ['a won match', [...ONE_SET_ALL, ...buildRalliesToGames(7, 5)], '6-4, 3-6, 7-5'],
@@ -79,7 +79,7 @@ describe('score columns', () => {
   it('includes the current set and game of an unfinished match at 0-0', () => {
     const match = createMatch({}, buildRalliesToGames(6, 4));
 
-    expect(formatColumns(getLiveColumns(match))).toBe('6-4, 0-0, 0-0');
+    expect(formatColumns(getLiveColumns(match))).toBe('6-4, 0-0 (0-0)');
   });
 });
 

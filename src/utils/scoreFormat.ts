@@ -1,4 +1,3 @@
-import { sportNames } from '../constants/sportStrings';
 import { strings } from '../constants/strings';
 import {
   type BySide,
@@ -78,12 +77,18 @@ export function getPlayedColumns(match: ScoredMatch): ScoreColumn[] {
   return columns.slice(0, Math.max(lastPlayedIndex, 0) + 1);
 }
 
+function formatPair({ values: { me, opp }, isMatchTiebreak }: ScoreColumn): string {
+  return isMatchTiebreak ? `[${me}-${opp}]` : `${me}-${opp}`;
+}
+
+/** The points of an unfinished set stand in parentheses, so that they do not read as a set. */
 export function formatColumns(columns: readonly ScoreColumn[]): string {
   return columns
-    .map(({ values: { me, opp }, isMatchTiebreak }) =>
-      isMatchTiebreak ? `[${me}-${opp}]` : `${me}-${opp}`,
-    )
-    .join(', ');
+    .map((column, index) => {
+      if (columns[index - 1]?.kind === 'games') return ` (${formatPair(column)})`;
+      return index === 0 ? formatPair(column) : `, ${formatPair(column)}`;
+    })
+    .join('');
 }
 
 /** For example "6-4, 3-6, [10-7]", with my score first. */
@@ -99,10 +104,6 @@ export function formatLabeledScore(
 ): string {
   if (columns.length === 0) return label;
   return label + (columns.length > inlineColumnLimit ? '\n' : ' · ') + formatColumns(columns);
-}
-
-export function formatSportAndScore(match: ScoredMatch): string {
-  return `${sportNames[match.sport]} at ${formatScore(match)}`;
 }
 
 export function formatBestOf(ruleVersion: RuleVersion, bestOf: number): string {

@@ -1,14 +1,12 @@
 import { fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
 import { GestureDetector, type GestureType, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import { strings } from '../../src/constants/strings';
 import type { Side } from '../../src/scoring';
 import { type Rally, parseRallies } from '../rallies';
 import { performInput } from './launchApp';
 import type { ScreenElement } from './queries';
 
-/** Gesture Handler's `TouchEventType.TOUCHES_DOWN`, which the package does not export. */
-const TOUCHES_DOWN = 1;
 const ROW_WIDTH = 320;
 
 function listGestures(detector: ScreenElement): GestureType[] {
@@ -30,13 +28,10 @@ function getGesture(testId: string): GestureType {
   return gesture;
 }
 
-/** `touchCount` includes the fingers that are already on that half. */
+/** `touchCount` includes the fingers that are already on the screen. */
 export function touchHalf(side: Side, touchCount = 1): void {
-  DeviceEventEmitter.emit('onGestureHandlerEvent', {
-    handlerTag: getGesture(`tap-${side}`).handlerTag,
-    eventType: TOUCHES_DOWN,
-    numberOfTouches: touchCount,
-  });
+  const half = screen.getByRole('button', { name: strings.scoreboard.rallyWonBy[side] });
+  fireEvent(half, 'touchStart', { nativeEvent: { touches: Array(touchCount).fill({}) } });
 }
 
 export function releaseHalf(side: Side): void {

@@ -5,14 +5,14 @@ import {
   createInitialState,
   selectRuleVersion,
 } from '../../src/scoring';
-import type { MatchSetup } from '../../src/services/match/lifecycleCommands';
+import type { StartOptions } from '../../src/services/match/lifecycleCommands';
 import { type StoredMatch, replayStoredMatch } from './snapshot';
 
 /** Stands for the id of a new match, which only the app knows. */
 export const NEW_MATCH_ID = 'new';
 
 export type Action =
-  | { readonly type: 'start'; readonly setup: MatchSetup }
+  | { readonly type: 'start'; readonly setup: StartOptions }
   | { readonly type: 'append'; readonly matchId: string; readonly event: ScoringEvent }
   | { readonly type: 'undo' | 'undoWin' | 'end' | 'dismiss' | 'delete'; readonly matchId: string };
 
@@ -21,7 +21,7 @@ function closeMatch(match: StoredMatch): StoredMatch {
   return { ...match, status, isDismissed: true };
 }
 
-function applyStart(matches: readonly StoredMatch[], setup: MatchSetup): readonly StoredMatch[] {
+function applyStart(matches: readonly StoredMatch[], setup: StartOptions): readonly StoredMatch[] {
   const activeMatch = matches.find((match) => match.status === 'active');
   if (activeMatch && activeMatch.id !== setup.replacedMatchId) return matches;
   const newMatch: StoredMatch = {

@@ -73,7 +73,7 @@ describe.each(FORM_FACTORS)('History on the %s', (formFactor) => {
 
     await swipeRowLeft(getButton(WON_ROW));
     await pressButton('Delete');
-    expect(screen.getByText(`${WON_ROW}. This can’t be undone.`)).toBeOnTheScreen();
+    expect(screen.getByText('Table tennis · 11-0')).toBeOnTheScreen();
     await pressButton('Delete');
 
     expectRows(ABANDONED_ROW);

@@ -62,7 +62,7 @@ describe.each(FORM_FACTORS)('the Match Menu on the %s', (formFactor) => {
     await chooseMenuAction('End match');
 
     expect(getHeading('End this match?')).toBeOnTheScreen();
-    expect(screen.getByText(/^Squash at 2-1\./)).toBeOnTheScreen();
+    expect(screen.getByText('Squash · 2-1')).toBeOnTheScreen();
   });
 
   it('returns to the Scoreboard when the ending is cancelled', async () => {

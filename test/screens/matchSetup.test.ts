@@ -94,7 +94,7 @@ describe.each(FORM_FACTORS)('starting while a match is active, on the %s', (form
 
   it('asks first, naming the sport and score of the active match', () => {
     expect(getHeading('Abandon the current match?')).toBeOnTheScreen();
-    expect(screen.getByText(/^Squash at 3-2 is unfinished/)).toBeOnTheScreen();
+    expect(screen.getByText('Squash · 3-2')).toBeOnTheScreen();
   });
 
   it('keeps the active match after Cancel', async () => {

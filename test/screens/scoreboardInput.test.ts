@@ -25,7 +25,7 @@ describe('touches on the Scoreboard', () => {
 
   function tapBothHalves() {
     touchHalf('me');
-    touchHalf('opp');
+    touchHalf('opp', 2);
     releaseHalf('me');
     releaseHalf('opp');
   }
@@ -54,6 +54,17 @@ describe('touches on the Scoreboard', () => {
 
   it('scores nothing for a finger on each half', async () => {
     await performInput(tapBothHalves);
+
+    expect(getPoints()).toBe('0-0');
+  });
+
+  it('scores nothing for a second finger beside one that drags', async () => {
+    await dragAcrossHalf('me');
+
+    await performInput(() => {
+      touchHalf('opp', 2);
+      releaseHalf('opp');
+    });
 
     expect(getPoints()).toBe('0-0');
   });

@@ -51,6 +51,15 @@ describe('a right swipe on the watch', () => {
     expect(getHeading('Rallydot')).toBeOnTheScreen();
   });
 
+  it('leaves the Summary open right after the winning tap', async () => {
+    await startMatch('Pickleball');
+    await tapRallies('m'.repeat(11));
+
+    await swipeRight();
+
+    expect(getHeading('You won')).toBeOnTheScreen();
+  });
+
   it('exits from the Sport Picker, and leaves the match resumable', async () => {
     await startMatch('Squash');
     await tapRallies('mmo');

@@ -5,12 +5,12 @@ import { ProblemScreen } from '../../components/shared/ProblemScreen';
 import { createAdaptiveLayout } from '../../components/shared/createAdaptiveLayout';
 import { WatchMatchSetup } from '../../components/watch/WatchMatchSetup';
 import { useMatchSetup } from '../../hooks/screens/useMatchSetup';
-import type { MatchSetup as Setup } from '../../services/match/lifecycleCommands';
+import type { StartOptions } from '../../services/match/lifecycleCommands';
 import { parseSetupParams } from '../../utils/routeParams';
 
 const Layout = createAdaptiveLayout({ phone: MatchSetup, watch: WatchMatchSetup });
 
-function MatchSetupScreen({ initialSetup }: { initialSetup: Setup }) {
+function MatchSetupScreen({ initialSetup }: { initialSetup: StartOptions }) {
   return <Layout {...useMatchSetup(initialSetup)} />;
 }
 

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -6,8 +6,8 @@ import ReanimatedSwipeable, {
 import { strings } from '../../constants/strings';
 import { fixedColors, spacing } from '../../constants/theme';
 import { useColors } from '../../contexts/ThemeContext';
+import type { HistoryRowControls } from '../../hooks/screens/useHistory';
 import type { HistoryEntry } from '../../services/match/history';
-import type { DateContext } from '../../utils/dateFormat';
 import { describeEntry } from '../../utils/historyFormat';
 import { formatMetrics } from '../../utils/metricsFormat';
 import { Icon } from '../ui/Icon';
@@ -19,11 +19,8 @@ const OPEN_ROW_DRAG_OFFSET = 10;
 /** A closed row never reaches this offset, which leaves a right swipe to the back gesture. */
 const CLOSED_ROW_DRAG_OFFSET = 10_000;
 
-export interface HistoryRowProps {
+export interface HistoryRowProps extends HistoryRowControls {
   readonly entry: HistoryEntry;
-  readonly dateContext: DateContext;
-  onOpen(entry: HistoryEntry): void;
-  onDelete(entry: HistoryEntry): void;
 }
 
 interface DeletableRowProps extends HistoryRowProps {
@@ -37,25 +34,28 @@ export function DeletableRow({
   dateContext,
   style,
   children,
+  swipedEntryId,
+  onSwipeOpen,
+  onSwipeClose,
   onOpen,
   onDelete,
 }: DeletableRowProps): ReactElement {
   const { surface } = useColors();
   const swipeable = useRef<SwipeableMethods>(null);
-  const [isSwiped, setIsSwiped] = useState(false);
+  const isSwiped = swipedEntryId === entry.id;
   const label = [describeEntry(entry, dateContext), entry.match && formatMetrics(entry.match)];
 
-  function handleDelete() {
-    swipeable.current?.close();
-    onDelete(entry);
-  }
+  useEffect(() => {
+    const row = swipeable.current;
+    if (isSwiped) return () => row?.close();
+  }, [isSwiped]);
 
   const renderDeleteButton = () => (
     <View aria-hidden={!isSwiped} style={styles.deleteArea}>
       <PressableScale
         aria-label={strings.history.delete}
         disabled={!isSwiped}
-        onPress={handleDelete}
+        onPress={() => onDelete(entry)}
         style={styles.deleteButton}
       >
         <Icon name="delete" size={24} color={fixedColors.onFill} />
@@ -72,8 +72,8 @@ export function DeletableRow({
       overshootRight={false}
       dragOffsetFromLeftEdge={isSwiped ? OPEN_ROW_DRAG_OFFSET : CLOSED_ROW_DRAG_OFFSET}
       renderRightActions={renderDeleteButton}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
+      onSwipeableOpenStartDrag={() => onSwipeOpen(entry)}
+      onSwipeableClose={() => onSwipeClose(entry)}
       childrenContainerStyle={{ backgroundColor: surface }}
     >
       <PressableScale

@@ -38,7 +38,7 @@ function CardSlice({
 }
 
 export function History(history: HistoryModel): ReactElement {
-  const { sections, dateContext, onOpen, onDelete } = history;
+  const { sections, rowControls } = history;
   const placeholder = getHistoryPlaceholder(history);
 
   return (
@@ -54,12 +54,7 @@ export function History(history: HistoryModel): ReactElement {
           renderSectionHeader={({ section }) => <Section title={section.title} />}
           renderItem={({ item, index, section }) => (
             <CardSlice isFirst={index === 0} isLast={index === section.data.length - 1}>
-              <HistoryRow
-                entry={item}
-                dateContext={dateContext}
-                onOpen={onOpen}
-                onDelete={onDelete}
-              />
+              <HistoryRow entry={item} {...rowControls} />
             </CardSlice>
           )}
         />

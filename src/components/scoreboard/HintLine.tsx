@@ -3,6 +3,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { noticeTexts } from '../../constants/sportStrings';
 import { MIN_TARGET_SIZE, fixedColors, radius, spacing } from '../../constants/theme';
 import type { ServeChoiceModel } from '../../hooks/screens/useScoreboard';
+import type { Notice } from '../../scoring';
 import type { HintLineContent } from '../../utils/hintLine';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -14,6 +15,7 @@ const LINE_HEIGHT = MIN_TARGET_SIZE + 2 * spacing.sm;
 const MAX_FONT_SCALE = 1.3;
 
 interface HintLineProps extends HintLineContent {
+  readonly notice: Notice | null;
   readonly serveChoice: ServeChoiceModel | null;
 }
 
@@ -41,9 +43,9 @@ function getFontSize({ call, texts, serveChoice }: HintLineProps): number {
 
 /** Keeps its height when empty, so that the halves never move. */
 export function HintLine(props: HintLineProps): ReactElement {
-  const { call, texts, serveChoice } = props;
+  const { call, texts, notice, serveChoice } = props;
   const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
-  const isOnlySwitchEnds = texts.length === 1 && texts[0]?.text === noticeTexts.switchEnds;
+  const isOnlySwitchEnds = texts.length === 1 && notice === 'switchEnds';
 
   return (
     <View testID="hint-line" style={[styles.line, { height: LINE_HEIGHT * fontScale }]}>
@@ -66,6 +68,7 @@ export function HintLine(props: HintLineProps): ReactElement {
           label={serveChoice.label}
           variant="secondary"
           maxFontScale={MAX_FONT_SCALE}
+          ignoresClickThrough
           onPress={serveChoice.onPress}
           style={styles.choice}
         />

@@ -55,6 +55,7 @@ export function RallySurface({ half, style, children }: RallySurfaceProps): Reac
         aria-label={strings.scoreboard.rallyWonBy[side]}
         accessibilityValue={{ text: half.accessibilityValue }}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onTouchStart={input.onTouchStart}
         onAccessibilityTap={input.onRally}
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'activate' ? input.onRally() : input.onOpenMenu()

@@ -19,15 +19,20 @@ import { WorkoutMark } from './WorkoutMark';
 const FOOTER_BUTTON = { variant: 'secondary', size: 56 } as const;
 const MAX_FONT_SCALE = 1.3;
 
-function MatchStatus({ match, workoutState }: Pick<ScoreboardModel, 'match' | 'workoutState'>) {
+function MatchStatus({
+  match,
+  recordingStatus,
+}: Pick<ScoreboardModel, 'match' | 'recordingStatus'>) {
   return (
     <>
       <Text role="heading" variant="labelSmall" isCentered maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {formatLabeledScore(sportNames[match.sport], getCompletedColumns(match), 2)}
       </Text>
       <View style={styles.timeLine}>
-        {workoutState && <WorkoutMark state={workoutState} color={scoreboardColors.heartRate} />}
-        {workoutState === 'paused' && (
+        {recordingStatus && (
+          <WorkoutMark status={recordingStatus} color={scoreboardColors.heartRate} />
+        )}
+        {recordingStatus === 'paused' && (
           <Text
             aria-hidden
             variant="caption"
@@ -55,7 +60,11 @@ export function Scoreboard({
       <SafeColumn>
         <View style={styles.court}>
           <ScoreHalf half={halves.me} sport={match.sport} />
-          <HintLine {...scoreboard.hintLine} serveChoice={scoreboard.serveChoice} />
+          <HintLine
+            {...scoreboard.hintLine}
+            notice={match.score.notice}
+            serveChoice={scoreboard.serveChoice}
+          />
           <ScoreHalf half={halves.opp} sport={match.sport} />
         </View>
         <View style={styles.footer}>
@@ -63,6 +72,7 @@ export function Scoreboard({
             icon="undo"
             label={strings.scoreboard.undo}
             disabled={!scoreboard.canUndo}
+            ignoresClickThrough
             onPress={scoreboard.onUndo}
             {...FOOTER_BUTTON}
           />
@@ -70,7 +80,7 @@ export function Scoreboard({
             {message ? (
               <Banner text={message} isCompact />
             ) : (
-              <MatchStatus match={match} workoutState={scoreboard.workoutState} />
+              <MatchStatus match={match} recordingStatus={scoreboard.recordingStatus} />
             )}
           </View>
           <IconButton

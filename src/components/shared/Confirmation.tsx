@@ -8,12 +8,20 @@ import { Text } from '../ui/Text';
 import { WatchConfirmation } from '../watch/WatchConfirmation';
 import { createAdaptiveLayout } from './createAdaptiveLayout';
 
-function PhoneConfirmation({ title, body, confirmLabel, onConfirm, onCancel }: ConfirmationModel) {
+function PhoneConfirmation({
+  title,
+  subject,
+  body,
+  confirmLabel,
+  onConfirm,
+  onCancel,
+}: ConfirmationModel) {
   return (
     <Dialog label={title} onClose={onCancel}>
       <Text role="heading" variant="title">
         {title}
       </Text>
+      <Text variant="label">{subject}</Text>
       <Text isSecondary>{body}</Text>
       <View style={styles.buttons}>
         <Button
@@ -22,7 +30,13 @@ function PhoneConfirmation({ title, body, confirmLabel, onConfirm, onCancel }: C
           onPress={onCancel}
           style={styles.button}
         />
-        <Button label={confirmLabel} variant="danger" onPress={onConfirm} style={styles.button} />
+        <Button
+          label={confirmLabel}
+          variant="danger"
+          ignoresClickThrough
+          onPress={onConfirm}
+          style={styles.button}
+        />
       </View>
     </Dialog>
   );

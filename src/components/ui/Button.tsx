@@ -20,6 +20,7 @@ export interface ButtonProps {
   readonly variant?: ButtonVariant;
   readonly icon?: IconName;
   readonly disabled?: boolean;
+  readonly ignoresClickThrough?: boolean;
   readonly textVariant?: TextVariant;
   readonly maxFontScale?: number;
   readonly style?: StyleProp<ViewStyle>;

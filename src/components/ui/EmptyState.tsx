@@ -49,9 +49,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingBottom: spacing.xxl,
+    paddingBottom: spacing.xl,
   },
   iconCircle: { padding: 22, marginBottom: spacing.sm, borderRadius: radius.full },
   body: { maxWidth: 300 },
-  action: { marginTop: spacing.md, paddingHorizontal: spacing.xxl },
+  action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
 });

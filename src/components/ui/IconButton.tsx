@@ -14,6 +14,7 @@ interface IconButtonProps {
   readonly variant?: ButtonVariant;
   readonly size?: number;
   readonly disabled?: boolean;
+  readonly ignoresClickThrough?: boolean;
   onPress(): void;
 }
 

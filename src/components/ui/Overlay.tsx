@@ -24,6 +24,7 @@ import {
 } from '../../constants/theme';
 import { useColors } from '../../contexts/ThemeContext';
 import { useEntranceProgress } from '../../hooks/useEntranceProgress';
+import { useGuardedPress } from '../../hooks/useGuardedPress';
 
 const CLOSING_DRAG_DISTANCE = 64;
 
@@ -54,6 +55,7 @@ function Panel({
 }: PanelProps) {
   const { surface, border } = useColors();
   const { top } = useSafeAreaInsets();
+  const scrimPress = useGuardedPress(onClose, true);
   const progress = useEntranceProgress();
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: slideDistance * (1 - progress.get()) + (dragOffset?.get() ?? 0) }],
@@ -61,7 +63,7 @@ function Panel({
 
   return (
     <View style={[styles.container, props.containerStyle, { paddingTop: top + spacing.lg }]}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Pressable aria-hidden tabIndex={-1} {...scrimPress} style={StyleSheet.absoluteFill} />
       <Animated.View
         role="dialog"
         aria-modal

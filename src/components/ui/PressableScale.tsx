@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useGuardedPress } from '../../hooks/useGuardedPress';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESS_TIMING = { duration: 80 };
@@ -11,6 +12,8 @@ export interface PressableScaleProps extends Omit<
 > {
   readonly style?: StyleProp<ViewStyle>;
   readonly children: ReactNode;
+  /** For a control that changes a score or destroys data; see `utils/clickThrough`. */
+  readonly ignoresClickThrough?: boolean;
   onPress?(): void;
 }
 
@@ -18,9 +21,11 @@ export interface PressableScaleProps extends Omit<
 export function PressableScale({
   style,
   disabled,
+  ignoresClickThrough = false,
   onPress,
   ...props
 }: PressableScaleProps): ReactElement {
+  const guardedPress = useGuardedPress(onPress, ignoresClickThrough);
   const pressProgress = useSharedValue(0);
   const restingOpacity = disabled ? 0.4 : 1;
   const pressStyle = useAnimatedStyle(() => ({
@@ -32,8 +37,11 @@ export function PressableScale({
     <AnimatedPressable
       role="button"
       disabled={disabled}
-      onPress={() => onPress?.()}
-      onPressIn={() => pressProgress.set(withTiming(1, PRESS_TIMING))}
+      onPress={guardedPress.onPress}
+      onPressIn={(event) => {
+        guardedPress.onPressIn(event);
+        pressProgress.set(withTiming(1, PRESS_TIMING));
+      }}
       onPressOut={() => pressProgress.set(withTiming(0, PRESS_TIMING))}
       style={[style, pressStyle]}
       {...props}

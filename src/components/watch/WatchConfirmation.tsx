@@ -9,6 +9,7 @@ import { WatchCaption, WatchList } from './ui/WatchScreen';
 
 export function WatchConfirmation({
   title,
+  subject,
   body,
   confirmLabel,
   onConfirm,
@@ -19,6 +20,9 @@ export function WatchConfirmation({
       <Text role="heading" variant="labelSmall" isCentered style={styles.title}>
         {title}
       </Text>
+      <Text variant="tag" isCentered style={styles.subject}>
+        {subject}
+      </Text>
       <WatchCaption>{body}</WatchCaption>
     </>
   );
@@ -26,7 +30,13 @@ export function WatchConfirmation({
     <WatchList header={header} onBack={onCancel}>
       <View style={styles.buttons}>
         <IconButton icon="cancel" label={strings.cancel} variant="secondary" onPress={onCancel} />
-        <IconButton icon="confirm" label={confirmLabel} variant="danger" onPress={onConfirm} />
+        <IconButton
+          icon="confirm"
+          label={confirmLabel}
+          variant="danger"
+          ignoresClickThrough
+          onPress={onConfirm}
+        />
       </View>
     </WatchList>
   );
@@ -34,5 +44,6 @@ export function WatchConfirmation({
 
 const styles = StyleSheet.create({
   title: { maxWidth: 124, marginTop: spacing.xs },
+  subject: { marginTop: spacing.xs },
   buttons: { flexDirection: 'row', justifyContent: 'center', gap: spacing.md },
 });

@@ -46,7 +46,7 @@ function WatchHistoryRow(props: HistoryRowProps) {
 }
 
 export function WatchHistory(history: HistoryModel): ReactElement {
-  const { sections, dateContext, onOpen, onDelete, onBack } = history;
+  const { sections, rowControls, onBack } = history;
   const placeholder = getHistoryPlaceholder(history);
   if (placeholder) return <WatchEmptyState {...placeholder} onBack={onBack} />;
 
@@ -62,13 +62,7 @@ export function WatchHistory(history: HistoryModel): ReactElement {
         <Fragment key={index}>
           {index > 0 && <WatchCaption>{title}</WatchCaption>}
           {data.map((entry) => (
-            <WatchHistoryRow
-              key={entry.id}
-              entry={entry}
-              dateContext={dateContext}
-              onOpen={onOpen}
-              onDelete={onDelete}
-            />
+            <WatchHistoryRow key={entry.id} entry={entry} {...rowControls} />
           ))}
         </Fragment>
       ))}

@@ -1,10 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { sportNames } from '../../constants/sportStrings';
 import { strings } from '../../constants/strings';
 import { useStores } from '../../contexts/StoresContext';
-import { describeEntry } from '../../utils/historyFormat';
+import type { ScoredMatch } from '../../services/match/matchDetail';
+import { formatMatchDate } from '../../utils/dateFormat';
 import { parseSetupParams } from '../../utils/routeParams';
-import { formatSportAndScore } from '../../utils/scoreFormat';
+import { formatLabeledScore, getPlayedColumns } from '../../utils/scoreFormat';
 import { useOpenMatch } from '../useCurrentMatch';
 import { useDateContext } from '../useDateContext';
 import { useGoBack } from '../useNavigationActions';
@@ -14,6 +16,8 @@ import { useGoBack } from '../useNavigationActions';
 
 export interface ConfirmationModel {
   readonly title: string;
+  /** The sport and score of the match in question. */
+  readonly subject: string;
   readonly body: string;
   readonly confirmLabel: string;
   onConfirm(): void;
@@ -21,6 +25,10 @@ export interface ConfirmationModel {
 }
 
 const texts = strings.confirmations;
+
+function formatSubject(match: ScoredMatch): string {
+  return formatLabeledScore(sportNames[match.sport], getPlayedColumns(match), 2);
+}
 
 export function useEndConfirmation(): ConfirmationModel | null {
   const { abandonMatch } = useStores().matchStore.getState();
@@ -30,7 +38,8 @@ export function useEndConfirmation(): ConfirmationModel | null {
 
   return {
     title: texts.endTitle,
-    body: texts.endBody(formatSportAndScore(match)),
+    subject: formatSubject(match),
+    body: texts.abandonBody,
     confirmLabel: strings.menu.endMatch,
     onConfirm: () => abandonMatch(match.id).then(goBack),
     onCancel: goBack,
@@ -47,7 +56,8 @@ export function useAbandonConfirmation(): ConfirmationModel | null {
   const { startMatch } = matchStore.getState();
   return {
     title: texts.abandonTitle,
-    body: texts.abandonBody(formatSportAndScore(replacedMatch)),
+    subject: formatSubject(replacedMatch),
+    body: texts.abandonBody,
     confirmLabel: texts.abandon,
     onConfirm: () => startMatch({ ...setup, replacedMatchId: replacedMatch.id }).then(goBack),
     onCancel: goBack,
@@ -64,7 +74,8 @@ export function useDeleteConfirmation(): ConfirmationModel | null {
 
   return {
     title: texts.deleteTitle,
-    body: texts.deleteBody(describeEntry(entry, dateContext)),
+    subject: entry.match ? formatSubject(entry.match) : strings.history.unreadableMatch,
+    body: texts.deleteBody(formatMatchDate(entry.startedAt, dateContext)),
     confirmLabel: strings.history.delete,
     onConfirm: () => deleteMatch(entry.id).then(goBack),
     onCancel: goBack,

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useStores } from '../../contexts/StoresContext';
 import type { HistoryEntry } from '../../services/match/history';
@@ -8,13 +8,21 @@ import { type HistorySection, groupByPeriod } from '../../utils/historyFormat';
 import { useDateContext } from '../useDateContext';
 import { goHome, useGoBack } from '../useNavigationActions';
 
+export interface HistoryRowControls {
+  readonly dateContext: DateContext;
+  /** The one row that shows its Delete button. */
+  readonly swipedEntryId: string | null;
+  onSwipeOpen(entry: HistoryEntry): void;
+  onSwipeClose(entry: HistoryEntry): void;
+  onOpen(entry: HistoryEntry): void;
+  onDelete(entry: HistoryEntry): void;
+}
+
 export interface HistoryModel {
   /** `null` while loading. */
   readonly sections: readonly HistorySection[] | null;
   readonly hasLoadFailed: boolean;
-  readonly dateContext: DateContext;
-  onOpen(entry: HistoryEntry): void;
-  onDelete(entry: HistoryEntry): void;
+  readonly rowControls: HistoryRowControls;
   onStartMatch(): void;
   onRetry(): void;
   onBack(): void;
@@ -34,6 +42,7 @@ function openEntry(entry: HistoryEntry): void {
 export function useHistory(): HistoryModel {
   const { entries, hasLoadFailed, refreshHistory } = useStore(useStores().historyStore);
   const dateContext = useDateContext();
+  const [swipedEntryId, setSwipedEntryId] = useState<string | null>(null);
 
   useEffect(() => {
     void refreshHistory();
@@ -42,9 +51,20 @@ export function useHistory(): HistoryModel {
   return {
     sections: entries && groupByPeriod(entries, dateContext),
     hasLoadFailed,
-    dateContext,
-    onOpen: openEntry,
-    onDelete: confirmDelete,
+    rowControls: {
+      dateContext,
+      swipedEntryId,
+      onSwipeOpen: ({ id }) => setSwipedEntryId(id),
+      onSwipeClose: ({ id }) => setSwipedEntryId((swipedId) => (swipedId === id ? null : swipedId)),
+      onOpen(entry) {
+        setSwipedEntryId(null);
+        openEntry(entry);
+      },
+      onDelete(entry) {
+        setSwipedEntryId(null);
+        confirmDelete(entry);
+      },
+    },
     onStartMatch: goHome,
     onRetry: refreshHistory,
     onBack: useGoBack(),

@@ -4,9 +4,9 @@ import { strings } from '../../constants/strings';
 import { useStores } from '../../contexts/StoresContext';
 import type { Sport } from '../../scoring';
 import type { MatchDetail } from '../../services/match/matchDetail';
+import { getRecordingStatus } from '../../services/workout/workoutLifecycle';
 import { formatBestOf, formatLabeledScore, getPlayedColumns } from '../../utils/scoreFormat';
 import { goHome, useGoBack } from '../useNavigationActions';
-import { getWorkoutState } from './useScoreboard';
 
 export interface MenuAction {
   readonly label: string;
@@ -25,8 +25,8 @@ export interface MatchMenuModel {
 export function useMatchMenu(match: MatchDetail): MatchMenuModel {
   const { setWorkoutPaused } = useStores().matchStore.getState();
   const goBack = useGoBack();
-  const workoutState = getWorkoutState(match);
-  const isPaused = workoutState === 'paused';
+  const recordingStatus = getRecordingStatus(match.workouts);
+  const isPaused = recordingStatus === 'paused';
 
   const workoutAction: MenuAction = {
     label: isPaused ? strings.menu.resumeWorkout : strings.menu.pauseWorkout,
@@ -42,7 +42,7 @@ export function useMatchMenu(match: MatchDetail): MatchMenuModel {
       2,
     ),
     actions: [
-      ...(workoutState ? [workoutAction] : []),
+      ...(recordingStatus ? [workoutAction] : []),
       { label: strings.menu.resumeLater, icon: 'later', onPress: goHome },
       {
         label: strings.menu.endMatch,

@@ -8,7 +8,7 @@ import { strings } from '../../constants/strings';
 import { useServices } from '../../contexts/ServicesContext';
 import { useStores } from '../../contexts/StoresContext';
 import { type Side, type Sport, selectRuleVersion } from '../../scoring';
-import type { MatchSetup } from '../../services/match/lifecycleCommands';
+import type { StartOptions } from '../../services/match/lifecycleCommands';
 import { ACCESS_MESSAGE_CODES } from '../../store/healthAccessStore';
 import { formatBestOf } from '../../utils/scoreFormat';
 import { useAnnouncement } from '../useAnnouncement';
@@ -63,7 +63,7 @@ function useWorkoutToggle(hasStarted: boolean): WorkoutToggleModel {
   };
 }
 
-export function useMatchSetup(initialSetup: MatchSetup): MatchSetupModel {
+export function useMatchSetup(initialSetup: StartOptions): MatchSetupModel {
   const { sport } = initialSetup;
   const { matchStore } = useStores();
   const [firstServer, setFirstServer] = useState(initialSetup.firstServer);

@@ -17,7 +17,7 @@ import { useHasElapsed } from '../useHasElapsed';
 import { goHome, useGoBack, useReplaceWhen } from '../useNavigationActions';
 
 export const FINISH_TIMEOUT_MS = 5_000;
-/** The buttons appear under the finger that won the match, so they ignore a tap that follows. */
+/** The buttons appear under the finger that won the match, so they ignore the input that follows. */
 export const ACTION_DELAY_MS = 800;
 
 export interface SummaryActions {
@@ -98,6 +98,8 @@ export function useMatchSummary(match: MatchDetail): MatchSummaryModel {
   const hasSaveTimedOut = useHasSaveTimedOut(isSaving);
   const metrics = isSaving ? 'pending' : summary.metrics;
 
+  const isEnabled = useHasElapsed(ACTION_DELAY_MS);
+
   useDismissOnLeave(id);
   useAnnouncement(`${strings.summary.headlines[summary.result]}, ${formatScore(match)}`);
 
@@ -105,10 +107,13 @@ export function useMatchSummary(match: MatchDetail): MatchSummaryModel {
     ...summary,
     metrics: hasSaveTimedOut ? NO_METRICS : metrics,
     actions: {
-      isEnabled: useHasElapsed(ACTION_DELAY_MS),
+      isEnabled,
       onUndoWin: canUndoWin(match) ? () => undoWin(id) : null,
       onRematch: () => router.replace({ pathname: '/setup/[sport]', params: { sport, bestOf } }),
       onDone: goHome,
+    },
+    onBack: () => {
+      if (isEnabled) summary.onBack();
     },
   };
 }

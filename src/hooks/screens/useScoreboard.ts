@@ -15,7 +15,7 @@ import {
 } from '../../scoring';
 import { IDLE_TIMEOUT_MS } from '../../services/idleTimeout';
 import type { MatchDetail } from '../../services/match/matchDetail';
-import { findRecordingWorkout } from '../../services/workout/workoutState';
+import { type RecordingStatus, getRecordingStatus } from '../../services/workout/workoutLifecycle';
 import { type HintLineContent, getHintLineContent } from '../../utils/hintLine';
 import { formatPoints } from '../../utils/scoreFormat';
 import { describeScore, describeSide } from '../../utils/scoreSpeech';
@@ -47,14 +47,12 @@ export interface ServeChoiceModel {
   onPress(): void;
 }
 
-export type WorkoutState = keyof typeof strings.scoreboard.workoutStates;
-
 export interface ScoreboardModel {
   readonly match: MatchDetail;
   readonly halves: BySide<HalfModel>;
   readonly hintLine: HintLineContent;
   readonly serveChoice: ServeChoiceModel | null;
-  readonly workoutState: WorkoutState | null;
+  readonly recordingStatus: RecordingStatus | null;
   readonly message: string | null;
   readonly canUndo: boolean;
   onUndo(): void;
@@ -95,12 +93,6 @@ function getChoiceLabels(choice: ServeChoice) {
     : strings.scoreboard.serverChoices[choice.side];
 }
 
-export function getWorkoutState(match: MatchDetail): WorkoutState | null {
-  const workout = findRecordingWorkout(match.workouts);
-  if (!workout) return null;
-  return workout.pausedAt === null ? 'recording' : 'paused';
-}
-
 function useKeepScreenOn(match: MatchDetail): void {
   const { keepAwake } = useServices();
   const keepScreenOn = useStore(useStores().settingsStore, (state) => state.settings.keepScreenOn);
@@ -132,7 +124,7 @@ export function useScoreboard(match: MatchDetail): ScoreboardModel {
     },
     hintLine: getHintLineContent(match),
     serveChoice: choice && { ...getChoiceLabels(choice), onPress: () => appendEvent(id, choice) },
-    workoutState: getWorkoutState(match),
+    recordingStatus: getRecordingStatus(match.workouts),
     message: useMessageText(),
     canUndo: match.events.length > 0,
     onUndo: () => undoEvent(id),

@@ -8,7 +8,7 @@ import { useStores } from '../../contexts/StoresContext';
 import { SPORTS, type Sport, selectRuleVersion } from '../../scoring';
 import type { MatchDetail } from '../../services/match/matchDetail';
 import { canUndoWin } from '../../services/match/scoringCommands';
-import { formatSportAndScore } from '../../utils/scoreFormat';
+import { formatScore } from '../../utils/scoreFormat';
 import { useActiveMatchWhileFocused } from '../useCurrentMatch';
 import { useNow } from '../useNow';
 
@@ -35,10 +35,13 @@ export interface SportPickerModel {
 }
 
 function createResumeModel(match: MatchDetail): ResumeModel {
-  const server = `${strings.sides[match.score.server]} ${strings.score.serving}`;
   return {
     match,
-    accessibilityLabel: `${strings.picker.resume} ${formatSportAndScore(match)}. ${server}`,
+    accessibilityLabel: strings.picker.resumeLabel(
+      sportNames[match.sport],
+      formatScore(match),
+      strings.sides[match.score.server],
+    ),
     onPress: () => router.navigate('/scoreboard'),
   };
 }

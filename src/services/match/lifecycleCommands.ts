@@ -11,10 +11,10 @@ import {
 import { type Settings, updateSettings } from '../database/settingsTable';
 import { upsertWorkout } from '../database/workoutTable';
 import { exceedsIdleTimeout } from '../idleTimeout';
-import { applyActivity, createWorkout } from '../workout/workoutState';
+import { applyActivity, createWorkout } from '../workout/workoutLifecycle';
 import { type MatchDetail, loadMatch, loadMatchRow, replayMatch, storeMatch } from './matchDetail';
 
-export interface MatchSetup {
+export interface StartOptions {
   readonly sport: Sport;
   readonly bestOf: number;
   readonly firstServer: Side;
@@ -26,7 +26,7 @@ export interface MatchSetup {
 export async function startMatch(
   sql: Sql,
   matchId: string,
-  setup: MatchSetup,
+  setup: StartOptions,
   now: number,
 ): Promise<{ match: MatchDetail; settings: Settings } | null> {
   const currentRow = await selectCurrentMatchRow(sql);

@@ -1,7 +1,7 @@
 import { applyEvent, getScoreState } from '../../scoring';
 import type { Sql } from '../database/connection';
 import { type PointEvent, deleteLastEvent, insertEvent } from '../database/eventTable';
-import { applyActivity } from '../workout/workoutState';
+import { applyActivity } from '../workout/workoutLifecycle';
 import { type MatchDetail, replayMatch, storeMatch } from './matchDetail';
 
 // Each command takes the match as loaded in its own transaction and checks that it still applies,

@@ -1,7 +1,11 @@
 import type { Sql } from '../database/connection';
 import { type Workout, selectUnsavedMatchIds } from '../database/workoutTable';
+import {
+  combineWorkoutMetrics,
+  endIdleWorkout,
+  setWorkoutPaused,
+} from '../workout/workoutLifecycle';
 import type { EndedWorkout, WorkoutMetrics } from '../workout/workoutRecorder';
-import { combineWorkoutMetrics, endIdleWorkout, setWorkoutPaused } from '../workout/workoutState';
 import { type MatchDetail, loadMatch, storeMatch } from './matchDetail';
 
 // Each command returns the changed match, or `null` when the match no longer exists.

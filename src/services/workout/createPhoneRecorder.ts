@@ -1,10 +1,10 @@
 import { Platform } from 'react-native';
-import { healthConnectStore } from './healthConnectStore';
-import { healthKitStore } from './healthKitStore';
-import { createHealthStoreRecorder } from './healthStore';
+import { createHealthRecorder } from './healthAdapter';
+import { healthConnectAdapter } from './healthConnectAdapter';
+import { healthKitAdapter } from './healthKitAdapter';
 import type { WorkoutRecorder } from './workoutRecorder';
 
 /** Each health library can be imported on the other platform, where it loads no native module. */
 export function createPhoneRecorder(): WorkoutRecorder {
-  return createHealthStoreRecorder(Platform.OS === 'ios' ? healthKitStore : healthConnectStore);
+  return createHealthRecorder(Platform.OS === 'ios' ? healthKitAdapter : healthConnectAdapter);
 }

@@ -3,7 +3,7 @@ import { IDLE_TIMEOUT_MS, exceedsIdleTimeout } from '../../services/idleTimeout'
 import type { MatchDetail } from '../../services/match/matchDetail';
 import { collectUnsavedMatches } from '../../services/match/workoutCommands';
 import type { Services } from '../../services/services';
-import { findRecordingWorkout } from '../../services/workout/workoutState';
+import { findRecordingWorkout } from '../../services/workout/workoutLifecycle';
 import type { Stores } from '../stores';
 import { createLiveWorkout } from './liveWorkout';
 import { getVersionKey } from './workoutKey';
@@ -38,8 +38,7 @@ export function startWorkoutSync(services: Services, stores: Stores): () => void
     const matches = await messageStore.getState().reportFailure('changeNotSaved', commit);
     hasSyncFailed = matches === null;
     if (!matches) return;
-    const currentMatch = matches.find(({ id }) => id === matchStore.getState().currentMatch?.id);
-    if (currentMatch) matchStore.setState({ currentMatch });
+    for (const match of matches) matchStore.getState().publishMatch(match);
 
     for (const match of matches) {
       for (const workout of match.workouts) {

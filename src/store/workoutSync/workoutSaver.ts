@@ -5,8 +5,8 @@ import {
   storeSaveStatus,
   storeWorkoutId,
 } from '../../services/match/workoutCommands';
+import { containsPlay, toEndedWorkout } from '../../services/workout/workoutLifecycle';
 import type { EndedWorkout, WorkoutRecorder } from '../../services/workout/workoutRecorder';
-import { containsPlay, toEndedWorkout } from '../../services/workout/workoutState';
 import type { Stores } from '../stores';
 import { type LiveWorkout, ignoreFailure } from './liveWorkout';
 import { getVersionKey, getWorkoutKey } from './workoutKey';

@@ -9,7 +9,7 @@ import { Text } from '../../ui/Text';
 
 /** Fractions of the watch's diameter. Offsets run from the top or bottom of the circle. */
 const RATIOS = {
-  poleHeight: 0.09,
+  edgeInset: 0.09,
   centeredDotSize: 0.08,
   sideDotSize: 0.115,
   sideDotOffset: 0.2,
@@ -22,7 +22,7 @@ interface WatchScoreHalfProps {
   readonly diameter: number;
 }
 
-/** A centered dot sits at the pole of the circle, where the digits cannot reach it. */
+/** A centered dot sits at the top or bottom edge, where the digits cannot reach it. */
 export function WatchScoreHalf({ half, diameter }: WatchScoreHalfProps): ReactElement {
   const { side, points, tallies, serveDot } = half;
   const isDotCentered = serveDot?.position === 'center';
@@ -30,7 +30,7 @@ export function WatchScoreHalf({ half, diameter }: WatchScoreHalfProps): ReactEl
 
   return (
     <RallySurface half={half} style={side === 'opp' && styles.mirrored}>
-      <View style={{ height: diameter * RATIOS.poleHeight }} />
+      <View style={{ height: diameter * RATIOS.edgeInset }} />
       <Text variant="tag" color={fixedColors.onFill} isCentered allowFontScaling={false}>
         {tallies.map(({ label, count }) => `${label} ${count}`).join(' · ')}
       </Text>

@@ -14,7 +14,7 @@ import { WatchScoreHalf } from './WatchScoreHalf';
 
 function ServeChoiceButton({ label, shortLabel, onPress }: ServeChoiceModel) {
   return (
-    <PressableScale aria-label={label} onPress={onPress} style={styles.choice}>
+    <PressableScale aria-label={label} ignoresClickThrough onPress={onPress} style={styles.choice}>
       <Text variant="tag" isCentered allowFontScaling={false} style={styles.choiceLabel}>
         {shortLabel}
       </Text>
@@ -23,7 +23,7 @@ function ServeChoiceButton({ label, shortLabel, onPress }: ServeChoiceModel) {
 }
 
 export function WatchScoreboard(scoreboard: ScoreboardModel): ReactElement {
-  const { halves, serveChoice, workoutState, message } = scoreboard;
+  const { halves, serveChoice, recordingStatus, message } = scoreboard;
   const [{ width, height }, onLayout] = useLayoutSize(SMALLEST_WATCH);
   const diameter = Math.min(width, height);
 
@@ -38,6 +38,7 @@ export function WatchScoreboard(scoreboard: ScoreboardModel): ReactElement {
           label={strings.scoreboard.undo}
           variant="secondary"
           disabled={!scoreboard.canUndo}
+          ignoresClickThrough
           onPress={scoreboard.onUndo}
         />
       </View>
@@ -46,9 +47,9 @@ export function WatchScoreboard(scoreboard: ScoreboardModel): ReactElement {
           <ServeChoiceButton {...serveChoice} />
         </View>
       )}
-      {workoutState && (
+      {recordingStatus && (
         <View style={styles.workoutMark}>
-          <WorkoutMark state={workoutState} color={fixedColors.onFill} />
+          <WorkoutMark status={recordingStatus} color={fixedColors.onFill} />
         </View>
       )}
     </View>

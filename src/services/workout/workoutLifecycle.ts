@@ -27,6 +27,14 @@ export function findRecordingWorkout(workouts: readonly Workout[]): Workout | un
   return workouts.find((workout) => workout.saveStatus === 'recording');
 }
 
+export type RecordingStatus = 'recording' | 'paused';
+
+export function getRecordingStatus(workouts: readonly Workout[]): RecordingStatus | null {
+  const workout = findRecordingWorkout(workouts);
+  if (!workout) return null;
+  return workout.pausedAt === null ? 'recording' : 'paused';
+}
+
 function endWorkout(workout: Workout): Workout {
   return { ...workout, saveStatus: 'pending', syncVersion: workout.syncVersion + 1 };
 }

@@ -9,7 +9,7 @@ import {
   endIdleWorkout,
   setWorkoutPaused,
   toEndedWorkout,
-} from './workoutState';
+} from './workoutLifecycle';
 
 const RECORDING: Workout = { ...createWorkout('match', 1, 1_000), lastActivityAt: 5_000 };
 const SAVED: Workout = { ...RECORDING, saveStatus: 'saved', syncVersion: 1 };

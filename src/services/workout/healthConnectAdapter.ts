@@ -14,7 +14,7 @@ import {
   SdkAvailabilityStatus,
 } from 'react-native-health-connect';
 import type { Sport } from '../../scoring';
-import type { HealthStore } from './healthStore';
+import type { HealthAdapter } from './healthAdapter';
 import type { TimeInterval, WorkoutPermission } from './workoutRecorder';
 
 const PERMISSIONS: Permission[] = [
@@ -36,7 +36,7 @@ const EXERCISES: Record<Sport, { exerciseType: number; title?: string }> = {
 };
 
 // Any operation can be the first of a process, so each calls `initialize`, which may be repeated.
-export const healthConnectStore: HealthStore = {
+export const healthConnectAdapter: HealthAdapter = {
   destination: 'healthConnect',
   getPermission: () => resolvePermission(getGrantedPermissions),
   requestPermission: () => resolvePermission(() => requestPermission(PERMISSIONS)),

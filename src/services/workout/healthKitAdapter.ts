@@ -10,7 +10,7 @@ import {
 import { AuthorizationStatus, WorkoutActivityType } from '@kingstinct/react-native-healthkit/types';
 import { Linking } from 'react-native';
 import type { Sport } from '../../scoring';
-import type { HealthStore } from './healthStore';
+import type { HealthAdapter } from './healthAdapter';
 import type { TimeInterval, WorkoutPermission } from './workoutRecorder';
 
 const WORKOUT_TYPE = 'HKWorkoutTypeIdentifier';
@@ -32,7 +32,7 @@ const ACTIVITY_TYPES: Record<Sport, WorkoutActivityType> = {
   racquetball: WorkoutActivityType.racquetball,
 };
 
-export const healthKitStore: HealthStore = {
+export const healthKitAdapter: HealthAdapter = {
   destination: 'appleHealth',
   getPermission,
 

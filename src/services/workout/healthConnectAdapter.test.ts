@@ -5,7 +5,7 @@ import {
   SdkAvailabilityStatus,
 } from 'react-native-health-connect';
 import { healthConnectState, resetHealthConnect } from '../../../test/fakes/healthConnect';
-import { healthConnectStore } from './healthConnectStore';
+import { healthConnectAdapter } from './healthConnectAdapter';
 import { NO_METRICS } from './workoutMetrics';
 import type { EndedWorkout } from './workoutRecorder';
 
@@ -55,7 +55,7 @@ beforeEach(resetHealthConnect);
 
 describe('permission', () => {
   it('requests writing exercise and reading heart rate and active calories', async () => {
-    await healthConnectStore.requestPermission();
+    await healthConnectAdapter.requestPermission();
 
     expect(healthConnectState.permissionRequests).toEqual([[WRITE_EXERCISE, ...READ_PERMISSIONS]]);
   });
@@ -63,19 +63,19 @@ describe('permission', () => {
   it('is granted when the player allows only the write', async () => {
     healthConnectState.promptResult = [WRITE_EXERCISE];
 
-    expect(await healthConnectStore.requestPermission()).toBe('granted');
+    expect(await healthConnectAdapter.requestPermission()).toBe('granted');
   });
 
   it('is denied when the player allows only the reads', async () => {
     healthConnectState.promptResult = READ_PERMISSIONS;
 
-    expect(await healthConnectStore.requestPermission()).toBe('denied');
+    expect(await healthConnectAdapter.requestPermission()).toBe('denied');
   });
 
   it('is read without a prompt', async () => {
     healthConnectState.grantedPermissions = [WRITE_EXERCISE];
 
-    expect(await healthConnectStore.getPermission()).toBe('granted');
+    expect(await healthConnectAdapter.getPermission()).toBe('granted');
     expect(healthConnectState.permissionRequests).toEqual([]);
   });
 
@@ -84,13 +84,13 @@ describe('permission', () => {
     async (statusName) => {
       healthConnectState.sdkStatus = SdkAvailabilityStatus[statusName];
 
-      expect(await healthConnectStore.requestPermission()).toBe('unavailable');
+      expect(await healthConnectAdapter.requestPermission()).toBe('unavailable');
       expect(healthConnectState.permissionRequests).toEqual([]);
     },
   );
 
   it('is changed in the Health Connect settings', async () => {
-    await healthConnectStore.openSettings();
+    await healthConnectAdapter.openSettings();
 
     expect(healthConnectState.openSettingsCount).toBe(1);
   });
@@ -100,7 +100,7 @@ describe('metrics', () => {
   it('reads the average heart rate of the interval', async () => {
     setAggregates({ heartRate: 142, kilocalories: 612 });
 
-    expect(await healthConnectStore.readAverageHeartRate(INTERVAL)).toBe(142);
+    expect(await healthConnectAdapter.readAverageHeartRate(INTERVAL)).toBe(142);
     expect(healthConnectState.aggregateRequests).toEqual([
       { recordType: 'HeartRate', timeRangeFilter: { operator: 'between', ...TIMES } },
     ]);
@@ -109,7 +109,7 @@ describe('metrics', () => {
   it('reads the active calories of the interval in kilocalories', async () => {
     setAggregates({ heartRate: 142, kilocalories: 612 });
 
-    expect(await healthConnectStore.readActiveCalories(INTERVAL)).toBe(612);
+    expect(await healthConnectAdapter.readActiveCalories(INTERVAL)).toBe(612);
     expect(healthConnectState.aggregateRequests).toEqual([
       { recordType: 'ActiveCaloriesBurned', timeRangeFilter: { operator: 'between', ...TIMES } },
     ]);
@@ -118,14 +118,14 @@ describe('metrics', () => {
   it('reads null where the library reports 0', async () => {
     setAggregates({ heartRate: 0, kilocalories: 0 });
 
-    expect(await healthConnectStore.readAverageHeartRate(INTERVAL)).toBeNull();
-    expect(await healthConnectStore.readActiveCalories(INTERVAL)).toBeNull();
+    expect(await healthConnectAdapter.readAverageHeartRate(INTERVAL)).toBeNull();
+    expect(await healthConnectAdapter.readActiveCalories(INTERVAL)).toBeNull();
   });
 });
 
 describe('saveWorkout', () => {
   it('inserts one session with its times and client record id, and no calories', async () => {
-    await healthConnectStore.saveWorkout(WORKOUT, { heartRateAvg: 142, calories: 612 });
+    await healthConnectAdapter.saveWorkout(WORKOUT, { heartRateAvg: 142, calories: 612 });
 
     expect(healthConnectState.insertedRecords).toEqual([
       {
@@ -148,7 +148,7 @@ describe('saveWorkout', () => {
     ['tableTennis', 'TABLE_TENNIS'],
     ['racquetball', 'RACQUETBALL'],
   ] as const)('saves %s with the exercise type %s', async (sport, typeName) => {
-    await healthConnectStore.saveWorkout({ ...WORKOUT, sport }, NO_METRICS);
+    await healthConnectAdapter.saveWorkout({ ...WORKOUT, sport }, NO_METRICS);
 
     expect(healthConnectState.insertedRecords).toMatchObject([
       { exerciseType: ExerciseType[typeName] },
@@ -160,7 +160,7 @@ describe('saveWorkout', () => {
     ['beachTennis', 'Beach tennis'],
     ['pickleball', 'Pickleball'],
   ] as const)('saves %s as tennis with the title %s', async (sport, title) => {
-    await healthConnectStore.saveWorkout({ ...WORKOUT, sport }, NO_METRICS);
+    await healthConnectAdapter.saveWorkout({ ...WORKOUT, sport }, NO_METRICS);
 
     expect(healthConnectState.insertedRecords).toMatchObject([
       { exerciseType: ExerciseType.TENNIS, title },

@@ -9,7 +9,7 @@ import type {
 type MetricReader = (interval: TimeInterval) => Promise<number | null>;
 
 /** A phone's fitness store. It measures nothing itself, and holds what a wearable has synced. */
-export interface HealthStore extends Pick<
+export interface HealthAdapter extends Pick<
   WorkoutRecorder,
   'destination' | 'getPermission' | 'requestPermission' | 'openSettings'
 > {
@@ -21,22 +21,22 @@ export interface HealthStore extends Pick<
   saveWorkout(workout: EndedWorkout, metrics: WorkoutMetrics): Promise<void>;
 }
 
-export function createHealthStoreRecorder(store: HealthStore): WorkoutRecorder {
+export function createHealthRecorder(adapter: HealthAdapter): WorkoutRecorder {
   // Nothing is measured live: `finish` receives the times and reads the samples afterwards.
   const doNothing = () => Promise.resolve();
   return {
-    destination: store.destination,
-    getPermission: store.getPermission,
-    requestPermission: store.requestPermission,
-    openSettings: store.openSettings,
+    destination: adapter.destination,
+    getPermission: adapter.getPermission,
+    requestPermission: adapter.requestPermission,
+    openSettings: adapter.openSettings,
     start: (sport, startedAt) => Promise.resolve(`${sport}-${startedAt}`),
     pause: doNothing,
     resume: doNothing,
     reportActivity: doNothing,
     discard: doNothing,
     async finish(workout) {
-      const metrics = await readMetrics(store, workout);
-      await store.saveWorkout(workout, metrics);
+      const metrics = await readMetrics(adapter, workout);
+      await adapter.saveWorkout(workout, metrics);
       return metrics;
     },
   };
@@ -46,11 +46,11 @@ export function createHealthStoreRecorder(store: HealthStore): WorkoutRecorder {
  * Reads the whole workout each time, so `previousMetrics` is never added to the result. It only
  * supplies a metric that can no longer be read, which the new save would otherwise erase.
  */
-async function readMetrics(store: HealthStore, workout: EndedWorkout): Promise<WorkoutMetrics> {
+async function readMetrics(adapter: HealthAdapter, workout: EndedWorkout): Promise<WorkoutMetrics> {
   const intervals = getActiveIntervals(workout.interval, workout.pauses);
   const [heartRates, calories] = await Promise.all([
-    readIntervals(store.readAverageHeartRate, intervals),
-    readIntervals(store.readActiveCalories, intervals),
+    readIntervals(adapter.readAverageHeartRate, intervals),
+    readIntervals(adapter.readActiveCalories, intervals),
   ]);
   const metrics = combineMeasurements(
     intervals.map(({ start, end }, index) => ({

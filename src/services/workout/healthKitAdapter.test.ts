@@ -1,7 +1,7 @@
 import { AuthorizationStatus, WorkoutActivityType } from '@kingstinct/react-native-healthkit/types';
 import { Linking } from 'react-native';
 import { APP_SOURCE, healthKitState, resetHealthKit } from '../../../test/fakes/healthKit';
-import { healthKitStore } from './healthKitStore';
+import { healthKitAdapter } from './healthKitAdapter';
 import { NO_METRICS } from './workoutMetrics';
 import type { EndedWorkout } from './workoutRecorder';
 
@@ -29,7 +29,7 @@ beforeEach(resetHealthKit);
 
 describe('permission', () => {
   it('requests writing workouts and reading heart rate and active energy', async () => {
-    await healthKitStore.requestPermission();
+    await healthKitAdapter.requestPermission();
 
     expect(healthKitState.authorizationRequests).toEqual([
       {
@@ -40,31 +40,31 @@ describe('permission', () => {
   });
 
   it('is granted when the player allows writing workouts', async () => {
-    expect(await healthKitStore.requestPermission()).toBe('granted');
+    expect(await healthKitAdapter.requestPermission()).toBe('granted');
   });
 
   it('is denied when the player refuses, although the request succeeds', async () => {
     healthKitState.promptResult = AuthorizationStatus.sharingDenied;
 
-    expect(await healthKitStore.requestPermission()).toBe('denied');
+    expect(await healthKitAdapter.requestPermission()).toBe('denied');
   });
 
   it('is read without a prompt', async () => {
-    expect(await healthKitStore.getPermission()).toBe('denied');
+    expect(await healthKitAdapter.getPermission()).toBe('denied');
     expect(healthKitState.authorizationRequests).toEqual([]);
   });
 
   it('is unavailable, without a prompt, on a device that has no HealthKit', async () => {
     healthKitState.isAvailable = false;
 
-    expect(await healthKitStore.requestPermission()).toBe('unavailable');
+    expect(await healthKitAdapter.requestPermission()).toBe('unavailable');
     expect(healthKitState.authorizationRequests).toEqual([]);
   });
 
   it('is changed in the Health app', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL');
 
-    await healthKitStore.openSettings();
+    await healthKitAdapter.openSettings();
 
     expect(openUrl).toHaveBeenCalledWith('x-apple-health://');
   });
@@ -77,7 +77,7 @@ describe('metrics', () => {
       averageQuantity: { unit: 'count/min', quantity: 142.4 },
     };
 
-    expect(await healthKitStore.readAverageHeartRate(INTERVAL)).toBe(142.4);
+    expect(await healthKitAdapter.readAverageHeartRate(INTERVAL)).toBe(142.4);
     expect(healthKitState.queries).toEqual([
       [
         'HKQuantityTypeIdentifierHeartRate',
@@ -90,7 +90,7 @@ describe('metrics', () => {
   it('reads the active energy of other sources in kilocalories', async () => {
     healthKitState.statistics = { sources: [], sumQuantity: { unit: 'kcal', quantity: 612 } };
 
-    expect(await healthKitStore.readActiveCalories(INTERVAL)).toBe(612);
+    expect(await healthKitAdapter.readActiveCalories(INTERVAL)).toBe(612);
     expect(healthKitState.queries).toEqual([
       [
         'HKQuantityTypeIdentifierActiveEnergyBurned',
@@ -101,14 +101,14 @@ describe('metrics', () => {
   });
 
   it('reads null without samples', async () => {
-    expect(await healthKitStore.readAverageHeartRate(INTERVAL)).toBeNull();
-    expect(await healthKitStore.readActiveCalories(INTERVAL)).toBeNull();
+    expect(await healthKitAdapter.readAverageHeartRate(INTERVAL)).toBeNull();
+    expect(await healthKitAdapter.readActiveCalories(INTERVAL)).toBeNull();
   });
 });
 
 describe('saveWorkout', () => {
   it('sends the times, the energy total and the sync identifier, and no samples', async () => {
-    await healthKitStore.saveWorkout(WORKOUT, { heartRateAvg: 142, calories: 612 });
+    await healthKitAdapter.saveWorkout(WORKOUT, { heartRateAvg: 142, calories: 612 });
 
     expect(healthKitState.savedWorkouts).toEqual([
       [
@@ -127,7 +127,7 @@ describe('saveWorkout', () => {
   });
 
   it('sends no energy total when no calories were measured', async () => {
-    await healthKitStore.saveWorkout(WORKOUT, NO_METRICS);
+    await healthKitAdapter.saveWorkout(WORKOUT, NO_METRICS);
 
     expect(healthKitState.savedWorkouts.map(([, , , , totals]) => totals)).toEqual([undefined]);
   });
@@ -142,7 +142,7 @@ describe('saveWorkout', () => {
     ['pickleball', 'pickleball'],
     ['racquetball', 'racquetball'],
   ] as const)('saves %s with the activity type %s', async (sport, typeName) => {
-    await healthKitStore.saveWorkout({ ...WORKOUT, sport }, NO_METRICS);
+    await healthKitAdapter.saveWorkout({ ...WORKOUT, sport }, NO_METRICS);
 
     expect(healthKitState.savedWorkouts.map(([activityType]) => activityType)).toEqual([
       WorkoutActivityType[typeName],

@@ -1,4 +1,4 @@
-import { createHealthStoreRecorder, type HealthStore } from './healthStore';
+import { createHealthRecorder, type HealthAdapter } from './healthAdapter';
 import { NO_METRICS } from './workoutMetrics';
 import type { EndedWorkout } from './workoutRecorder';
 
@@ -18,7 +18,7 @@ const REOPENED_WORKOUT: EndedWorkout = {
 };
 
 function createRecorder() {
-  const store: jest.Mocked<HealthStore> = {
+  const store: jest.Mocked<HealthAdapter> = {
     destination: 'appleHealth',
     getPermission: jest.fn(),
     requestPermission: jest.fn(),
@@ -27,7 +27,7 @@ function createRecorder() {
     readActiveCalories: jest.fn().mockResolvedValue(300),
     saveWorkout: jest.fn(),
   };
-  return { store, recorder: createHealthStoreRecorder(store) };
+  return { store, recorder: createHealthRecorder(store) };
 }
 
 describe('start', () => {
