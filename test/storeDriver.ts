@@ -13,7 +13,7 @@ export const START_TIME = Date.UTC(2026, 5, 1, 10);
 export const MINUTE_MS = 60_000;
 
 /** A single game to 11. */
-export const SHORT_MATCH: StartOptions = { sport: 'tableTennis', bestOf: 1, firstServer: 'me' };
+const SHORT_MATCH: StartOptions = { sport: 'tableTennis', bestOf: 1, firstServer: 'me' };
 
 /** Gives each test of the file fake timers at `START_TIME`, and silences the logged failures. */
 export function configureStoreTests(): void {

@@ -4,7 +4,7 @@ import { MATCHES } from './matches';
 import type { ScreenState } from './screenState';
 import {
   openMenu,
-  pressStart,
+  requestAbandon,
   requestDelete,
   requestEnd,
   swipeFirstRow,
@@ -20,7 +20,7 @@ export const NAVIGATION_STATES: readonly ScreenState[] = [
     name: 'picker-resume',
     route: '/',
     options: { ...MATCHES.tennisSecondSet, sample: 'history' },
-    expectedTexts: ['Resume Tennis at 6-4, 3-2, 40-30', '9 matches'],
+    expectedTexts: ['Resume Tennis at 6-4, 3-2 (40-30)', '9 matches'],
   },
   {
     name: 'picker-resume-five-sets',
@@ -71,7 +71,7 @@ export const NAVIGATION_STATES: readonly ScreenState[] = [
     name: 'confirm-abandon',
     route: '/setup/padel',
     options: MATCHES.tableTennisFifthGame,
-    runSteps: pressStart,
+    runSteps: requestAbandon,
     expectedTexts: [confirmations.abandonTitle],
   },
   {

@@ -9,13 +9,18 @@ export async function openMenu(page: Page): Promise<void> {
   await expect(getButton(page, strings.menu.resumeLater)).toBeVisible();
 }
 
+async function waitForConfirmation(page: Page, confirmLabel: string): Promise<void> {
+  await expect(getButton(page, strings.cancel)).toBeVisible();
+  await expect(getButton(page, confirmLabel)).toBeEnabled();
+}
+
 export async function requestEnd(page: Page): Promise<void> {
   await openMenu(page);
   await getButton(page, strings.menu.endMatch).tap();
-  await expect(getButton(page, strings.cancel)).toBeVisible();
+  await waitForConfirmation(page, strings.menu.endMatch);
 }
 
-export async function endMatch(page: Page): Promise<void> {
+async function endMatch(page: Page): Promise<void> {
   await requestEnd(page);
   await getButton(page, strings.menu.endMatch).tap();
 }
@@ -38,7 +43,7 @@ export async function swipeFirstRow(page: Page): Promise<void> {
 export async function requestDelete(page: Page): Promise<void> {
   await swipeFirstRow(page);
   await getButton(page, strings.history.delete).tap();
-  await expect(getButton(page, strings.cancel)).toBeVisible();
+  await waitForConfirmation(page, strings.history.delete);
 }
 
 export async function deleteFirstRow(page: Page): Promise<void> {
@@ -48,6 +53,11 @@ export async function deleteFirstRow(page: Page): Promise<void> {
 
 export async function pressStart(page: Page): Promise<void> {
   await getButton(page, strings.setup.start).tap();
+}
+
+export async function requestAbandon(page: Page): Promise<void> {
+  await pressStart(page);
+  await waitForConfirmation(page, strings.confirmations.abandon);
 }
 
 export async function toggleWorkout(page: Page): Promise<void> {

@@ -99,6 +99,21 @@ for (const { name, options } of FORM_FACTORS) {
       await expectNothingScored(page);
     });
 
+    test('a second finger beside one that drags scores nothing', async ({ page }) => {
+      await launchAtOneAll(page, options);
+      const { me, opp } = await getHalfCenters(page);
+      const session = await openTouchSession(page);
+      const draggedTouch = { x: me.x + 40, y: me.y, id: 0 };
+      await Promise.all([
+        dispatchTouch(session, 'touchStart', [{ ...me, id: 0 }]),
+        dispatchTouch(session, 'touchMove', [draggedTouch]),
+        dispatchTouch(session, 'touchStart', [draggedTouch, { ...opp, id: 1 }]),
+        dispatchTouch(session, 'touchEnd', []),
+      ]);
+
+      await expectNothingScored(page);
+    });
+
     test('three fingers across both halves score nothing', async ({ page }) => {
       await launchAtOneAll(page, options);
       const { me, opp } = await getHalfCenters(page);

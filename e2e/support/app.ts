@@ -15,7 +15,7 @@ export const FORM_FACTORS = [
 
 const IDLE_FRAME_COUNT = 3;
 
-export function buildLaunchUrl(route: string, options: LaunchOptions): string {
+function buildLaunchUrl(route: string, options: LaunchOptions): string {
   const entries = Object.entries(options).map(([name, value]) => [name, String(value)]);
   return `${route}?${new URLSearchParams(entries)}`;
 }

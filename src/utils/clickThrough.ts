@@ -1,5 +1,5 @@
 // The first tap of a double tap can change the screen, so that the second lands on whatever now
-// lies under the finger. Controls that change a score or destroy data ignore such a click-through.
+// lies under the finger. Controls that change the score ignore such a click-through.
 
 const MAX_INTERVAL_MS = 500;
 /** In dp. A deliberate tap elsewhere counts, however soon it follows. */

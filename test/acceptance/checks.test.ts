@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { swipeRowLeft, tapRallies } from '../app/gestures';
 import { FORM_FACTORS, launchApp, relaunchApp } from '../app/launchApp';
 import {
+  confirmDialog,
   endMatch,
   playShortMatch,
   pressButton,
@@ -168,7 +169,7 @@ describe.each(FORM_FACTORS)('acceptance checks on the %s', (formFactor) => {
     await swipeRowLeft(getButton(/Won 11-0/));
     await pressButton('Delete');
     expect(getHeading('Delete this match?')).toBeOnTheScreen();
-    await pressButton('Delete');
+    await confirmDialog('Delete');
 
     await relaunchApp(services);
     await pressButton('History');

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { CONFIRM_DELAY_MS } from '../../src/hooks/screens/useConfirmations';
 import { ACTION_DELAY_MS } from '../../src/hooks/screens/useMatchSummary';
 import type { Side } from '../../src/scoring';
 import { repeatRally } from '../rallies';
@@ -20,6 +21,15 @@ export function doublePressButton(name: Name): Promise<void> {
     fireEvent.press(button);
     fireEvent.press(button);
   });
+}
+
+export function waitForConfirmButton(): Promise<void> {
+  return advanceTime(CONFIRM_DELAY_MS);
+}
+
+export async function confirmDialog(name: Name): Promise<void> {
+  await waitForConfirmButton();
+  await pressButton(name);
 }
 
 export function selectOption(name: Name): Promise<void> {
@@ -81,7 +91,7 @@ export async function chooseMenuAction(name: string): Promise<void> {
 /** From the Scoreboard to the Summary. */
 export async function endMatch(): Promise<void> {
   await chooseMenuAction('End match');
-  await pressButton('End match');
+  await confirmDialog('End match');
   await waitForSummaryButtons();
 }
 

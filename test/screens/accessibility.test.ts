@@ -2,6 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import { failWrites } from '../app/faults';
 import { FORM_FACTORS, launchApp } from '../app/launchApp';
 import {
+  confirmDialog,
   performAction,
   pressButton,
   startMatch,
@@ -48,7 +49,7 @@ describe.each(FORM_FACTORS)('a screen reader on the %s', (formFactor) => {
 
     await performAction(getHalf('opp'), 'openMenu');
     await pressButton('End match');
-    await pressButton('End match');
+    await confirmDialog('End match');
 
     expect(announce).toHaveBeenLastCalledWith('Abandoned, 0-1');
   });

@@ -3,7 +3,13 @@ import * as historyQueries from '../../src/services/match/history';
 import { clearFailures, failStatements, failWrites } from '../app/faults';
 import { swipeRowLeft } from '../app/gestures';
 import { DAY_MS, FORM_FACTORS, LAUNCH_TIME, launchApp } from '../app/launchApp';
-import { doublePressButton, performAction, pressButton } from '../app/player';
+import {
+  confirmDialog,
+  doublePressButton,
+  performAction,
+  pressButton,
+  waitForConfirmButton,
+} from '../app/player';
 import {
   getButton,
   getHeading,
@@ -74,7 +80,7 @@ describe.each(FORM_FACTORS)('History on the %s', (formFactor) => {
     await swipeRowLeft(getButton(WON_ROW));
     await pressButton('Delete');
     expect(screen.getByText('Table tennis · 11-0')).toBeOnTheScreen();
-    await pressButton('Delete');
+    await confirmDialog('Delete');
 
     expectRows(ABANDONED_ROW);
     expect(services.database.query('SELECT id FROM point_events')).toHaveLength(3);
@@ -84,6 +90,7 @@ describe.each(FORM_FACTORS)('History on the %s', (formFactor) => {
     await pressButton('History');
 
     await performAction(getButton(ABANDONED_ROW), 'delete');
+    await waitForConfirmButton();
     await doublePressButton('Delete');
 
     expectRows(WON_ROW);
@@ -103,7 +110,7 @@ describe.each(FORM_FACTORS)('History on the %s', (formFactor) => {
     await performAction(getButton(WON_ROW), 'delete');
     failWrites(services);
 
-    await pressButton('Delete');
+    await confirmDialog('Delete');
 
     expectRows(ABANDONED_ROW, WON_ROW);
     expect(screen.getByText('Match not deleted – try again')).toBeOnTheScreen();
@@ -116,7 +123,7 @@ describe.each(FORM_FACTORS)('History on the %s', (formFactor) => {
     expectRows('Unreadable match, Today, 10:00', WON_ROW);
 
     await pressButton('Unreadable match');
-    await pressButton('Delete');
+    await confirmDialog('Delete');
     expectRows(WON_ROW);
   });
 

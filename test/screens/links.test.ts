@@ -1,6 +1,12 @@
 import { router } from 'expo-router';
 import { FORM_FACTORS, launchApp, performInput } from '../app/launchApp';
-import { performAction, playShortMatch, pressButton, pressSystemBack } from '../app/player';
+import {
+  confirmDialog,
+  performAction,
+  playShortMatch,
+  pressButton,
+  pressSystemBack,
+} from '../app/player';
 import { getButton, getHeading, getPoints } from '../app/queries';
 import type { StoreDriver } from '../storeDriver';
 
@@ -43,7 +49,7 @@ describe('a link', () => {
     await pressButton('Done');
     await pressButton('History');
     await performAction(getButton(/Won 11-0/), 'delete');
-    await pressButton('Delete');
+    await confirmDialog('Delete');
 
     await openLink(`/history/${match?.id}`);
 

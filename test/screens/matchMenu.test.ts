@@ -10,6 +10,7 @@ import {
   pressSystemBack,
   resumeMatch,
   startMatch,
+  waitForConfirmButton,
 } from '../app/player';
 import { getButton, getHeading, getPoints, getSummaryScore, queryButton } from '../app/queries';
 import type { FakeServices } from '../fakes/services';
@@ -83,6 +84,7 @@ describe.each(FORM_FACTORS)('the Match Menu on the %s', (formFactor) => {
   it('stays on the Summary when the confirmation is pressed twice', async () => {
     await chooseMenuAction('End match');
 
+    await waitForConfirmButton();
     await doublePressButton('End match');
 
     expect(getHeading('Abandoned')).toBeOnTheScreen();

@@ -4,10 +4,12 @@ import { tapRallies } from '../app/gestures';
 import { FORM_FACTORS, launchApp } from '../app/launchApp';
 import {
   chooseMenuAction,
+  confirmDialog,
   doublePressButton,
   pressButton,
   pressSystemBack,
   startMatch,
+  waitForConfirmButton,
 } from '../app/player';
 import {
   getButton,
@@ -105,7 +107,7 @@ describe.each(FORM_FACTORS)('starting while a match is active, on the %s', (form
   });
 
   it('starts the new match as it was set up', async () => {
-    await pressButton('Abandon and start');
+    await confirmDialog('Abandon and start');
     await tapRallies('m');
 
     expect(getPoints()).toBe('15-0');
@@ -113,7 +115,7 @@ describe.each(FORM_FACTORS)('starting while a match is active, on the %s', (form
   });
 
   it('moves the abandoned match to History', async () => {
-    await pressButton('Abandon and start');
+    await confirmDialog('Abandon and start');
     await pressSystemBack();
     await pressButton('History');
 
@@ -122,6 +124,7 @@ describe.each(FORM_FACTORS)('starting while a match is active, on the %s', (form
   });
 
   it('starts one match when the confirmation is pressed twice', async () => {
+    await waitForConfirmButton();
     await doublePressButton('Abandon and start');
 
     expect(getPoints()).toBe('0-0');
@@ -134,7 +137,7 @@ describe.each(FORM_FACTORS)('starting while a match is active, on the %s', (form
   it('abandons nothing when the new match cannot be stored', async () => {
     failStatements(services, /INSERT INTO matches/);
 
-    await pressButton('Abandon and start');
+    await confirmDialog('Abandon and start');
 
     expect(screen.getByText('Match not started – try again')).toBeOnTheScreen();
     expect(queryButton('Undo')).toBeNull();

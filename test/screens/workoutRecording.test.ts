@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { CONFIRM_DELAY_MS } from '../../src/hooks/screens/useConfirmations';
 import { silenceWarnings } from '../app/faults';
 import { tapRallies } from '../app/gestures';
 import {
@@ -125,7 +126,10 @@ describe('a recorded match', () => {
 
     await endMatch();
 
-    expect(listSavedWorkouts(services)).toMatchObject([{ interval: createInterval(0, 2) }]);
+    const { start, end } = createInterval(0, 2);
+    expect(listSavedWorkouts(services)).toMatchObject([
+      { interval: { start, end: end + CONFIRM_DELAY_MS } },
+    ]);
     expect(screen.getByText('142')).toBeOnTheScreen();
   });
 
@@ -147,7 +151,10 @@ describe('a recorded match', () => {
     await resumeMatch();
     await endMatch();
 
-    expect(listSavedWorkouts(services)).toMatchObject([{ interval: createInterval(0, 2) }]);
+    const { start, end } = createInterval(0, 2);
+    expect(listSavedWorkouts(services)).toMatchObject([
+      { interval: { start, end: end + CONFIRM_DELAY_MS } },
+    ]);
   });
 
   it('is two workouts, combined on the Summary, when it is finished the next day', async () => {

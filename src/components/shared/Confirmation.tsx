@@ -13,6 +13,7 @@ function PhoneConfirmation({
   subject,
   body,
   confirmLabel,
+  canConfirm,
   onConfirm,
   onCancel,
 }: ConfirmationModel) {
@@ -33,7 +34,7 @@ function PhoneConfirmation({
         <Button
           label={confirmLabel}
           variant="danger"
-          ignoresClickThrough
+          disabled={!canConfirm}
           onPress={onConfirm}
           style={styles.button}
         />

@@ -12,7 +12,7 @@ export interface PressableScaleProps extends Omit<
 > {
   readonly style?: StyleProp<ViewStyle>;
   readonly children: ReactNode;
-  /** For a control that changes a score or destroys data; see `utils/clickThrough`. */
+  /** For a control that changes the score; see `utils/clickThrough`. */
   readonly ignoresClickThrough?: boolean;
   onPress?(): void;
 }

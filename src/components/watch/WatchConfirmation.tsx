@@ -12,6 +12,7 @@ export function WatchConfirmation({
   subject,
   body,
   confirmLabel,
+  canConfirm,
   onConfirm,
   onCancel,
 }: ConfirmationModel): ReactElement {
@@ -34,7 +35,7 @@ export function WatchConfirmation({
           icon="confirm"
           label={confirmLabel}
           variant="danger"
-          ignoresClickThrough
+          disabled={!canConfirm}
           onPress={onConfirm}
         />
       </View>

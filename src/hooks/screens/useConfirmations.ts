@@ -9,10 +9,14 @@ import { parseSetupParams } from '../../utils/routeParams';
 import { formatLabeledScore, getPlayedColumns } from '../../utils/scoreFormat';
 import { useOpenMatch } from '../useCurrentMatch';
 import { useDateContext } from '../useDateContext';
+import { useHasElapsed } from '../useHasElapsed';
 import { useGoBack } from '../useNavigationActions';
 
 // Each hook returns `null` when a link opened its route with nothing to confirm. A dialog closes
 // after its write, and the screen underneath shows the result or the failure.
+
+/** The confirming button can appear under the finger that opened it, so it ignores a double tap. */
+export const CONFIRM_DELAY_MS = 500;
 
 export interface ConfirmationModel {
   readonly title: string;
@@ -20,6 +24,7 @@ export interface ConfirmationModel {
   readonly subject: string;
   readonly body: string;
   readonly confirmLabel: string;
+  readonly canConfirm: boolean;
   onConfirm(): void;
   onCancel(): void;
 }
@@ -33,6 +38,7 @@ function formatSubject(match: ScoredMatch): string {
 export function useEndConfirmation(): ConfirmationModel | null {
   const { abandonMatch } = useStores().matchStore.getState();
   const match = useOpenMatch();
+  const canConfirm = useHasElapsed(CONFIRM_DELAY_MS);
   const goBack = useGoBack();
   if (!match) return null;
 
@@ -41,6 +47,7 @@ export function useEndConfirmation(): ConfirmationModel | null {
     subject: formatSubject(match),
     body: texts.abandonBody,
     confirmLabel: strings.menu.endMatch,
+    canConfirm,
     onConfirm: () => abandonMatch(match.id).then(goBack),
     onCancel: goBack,
   };
@@ -50,6 +57,7 @@ export function useAbandonConfirmation(): ConfirmationModel | null {
   const { matchStore } = useStores();
   const setup = parseSetupParams(useLocalSearchParams());
   const [replacedMatch] = useState(matchStore.getState().currentMatch);
+  const canConfirm = useHasElapsed(CONFIRM_DELAY_MS);
   const goBack = useGoBack();
   if (!setup || replacedMatch?.status !== 'active') return null;
 
@@ -59,6 +67,7 @@ export function useAbandonConfirmation(): ConfirmationModel | null {
     subject: formatSubject(replacedMatch),
     body: texts.abandonBody,
     confirmLabel: texts.abandon,
+    canConfirm,
     onConfirm: () => startMatch({ ...setup, replacedMatchId: replacedMatch.id }).then(goBack),
     onCancel: goBack,
   };
@@ -69,6 +78,7 @@ export function useDeleteConfirmation(): ConfirmationModel | null {
   const { matchId } = useLocalSearchParams();
   const [entry] = useState(entries?.find(({ id }) => id === matchId));
   const dateContext = useDateContext();
+  const canConfirm = useHasElapsed(CONFIRM_DELAY_MS);
   const goBack = useGoBack();
   if (!entry) return null;
 
@@ -77,6 +87,7 @@ export function useDeleteConfirmation(): ConfirmationModel | null {
     subject: entry.match ? formatSubject(entry.match) : strings.history.unreadableMatch,
     body: texts.deleteBody(formatMatchDate(entry.startedAt, dateContext)),
     confirmLabel: strings.history.delete,
+    canConfirm,
     onConfirm: () => deleteMatch(entry.id).then(goBack),
     onCancel: goBack,
   };
