@@ -73,7 +73,7 @@ export const strings = {
     },
     serverChoices: {
       me: { label: 'I serve', shortLabel: 'I serve' },
-      opp: { label: 'Opponent serves', shortLabel: 'They serve' },
+      opp: { label: 'Opponent serves', shortLabel: 'Opponent serves' },
     },
     paused: 'Paused',
     recordingStatuses: { recording: 'Workout recording', paused: 'Workout paused' },

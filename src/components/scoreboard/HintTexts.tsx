@@ -45,4 +45,7 @@ export function HintTexts({
   );
 }
 
-const styles = StyleSheet.create({ line: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  // The padding keeps descenders inside the clipped box.
+  line: { flexShrink: 1, paddingVertical: 1 },
+});

@@ -15,7 +15,7 @@ import { WatchScoreHalf } from './WatchScoreHalf';
 function ServeChoiceButton({ label, shortLabel, onPress }: ServeChoiceModel) {
   return (
     <PressableScale aria-label={label} ignoresClickThrough onPress={onPress} style={styles.choice}>
-      <Text variant="tag" isCentered allowFontScaling={false} style={styles.choiceLabel}>
+      <Text variant="scoreTiny" isCentered allowFontScaling={false} style={styles.choiceLabel}>
         {shortLabel}
       </Text>
     </PressableScale>
@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: watchColors.surfaceMuted,
   },
-  choiceLabel: { width: 34, lineHeight: 13 },
+  choiceLabel: { fontSize: 12, lineHeight: 13 },
   workoutMark: { position: 'absolute', top: '26%', right: '7.5%', pointerEvents: 'none' },
 });
