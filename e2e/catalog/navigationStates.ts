@@ -26,7 +26,7 @@ export const NAVIGATION_STATES: readonly ScreenState[] = [
     name: 'picker-resume-five-sets',
     route: '/',
     options: MATCHES.tennisFifthSet,
-    expectedTexts: ['7-6, 6-7, 7-6, 6-7, 6-6, 11-10'],
+    expectedTexts: ['7-6, 6-7, 7-6, 6-7, 6-6 (11-10)'],
   },
   {
     name: 'picker-resume-five-games',

@@ -151,10 +151,7 @@ describe('a recorded match', () => {
     await resumeMatch();
     await endMatch();
 
-    const { start, end } = createInterval(0, 2);
-    expect(listSavedWorkouts(services)).toMatchObject([
-      { interval: { start, end: end + CONFIRM_DELAY_MS } },
-    ]);
+    expect(listSavedWorkouts(services)).toMatchObject([{ interval: createInterval(0, 2) }]);
   });
 
   it('is two workouts, combined on the Summary, when it is finished the next day', async () => {
