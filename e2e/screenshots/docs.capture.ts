@@ -6,6 +6,8 @@ import { getWatchScreen } from '../support/app';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../docs/images');
 const WATCH_DIAMETER = 227;
+/** After the badminton switch, so that the pictures show the current rules. */
+const DOCS_DATE = '2027-01-09T18:30';
 
 const STRIPS = [
   {
@@ -23,7 +25,7 @@ const STRIPS = [
       'setup-tennis',
       'scoreboard-workout-recording',
       'scoreboard-longest-call',
-      'summary-won-30-29',
+      'summary-won-five-sets',
     ],
   },
 ];
@@ -31,7 +33,12 @@ const STRIPS = [
 /** Each state gets a context of its own, and with it an empty database. */
 async function captureState(browser: Browser, name: string, watchDiameter: number | undefined) {
   const page = await browser.newPage();
-  await openState(page, getState(name), watchDiameter);
+  const state = getState(name);
+  await openState(
+    page,
+    { ...state, options: { ...state.options, date: DOCS_DATE } },
+    watchDiameter,
+  );
   const image = await (watchDiameter ? getWatchScreen(page) : page).screenshot();
   await page.close();
   return image;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ScoredMatch } from '../../services/match/matchDetail';
 import { formatColumns, getPlayedColumns } from '../../utils/scoreFormat';
 import { Text, type TextProps } from '../ui/Text';
@@ -18,10 +19,13 @@ export function ScoreText({ match, fontSizes, style, ...props }: ScoreTextProps)
   return (
     <Text
       variant="scoreSmall"
-      style={[{ fontSize, lineHeight: fontSize * 1.25 }, style]}
+      style={[styles.text, { fontSize, lineHeight: fontSize * 1.25 }, style]}
       {...props}
     >
       {formatColumns(columns)}
     </Text>
   );
 }
+
+// Narrower than tabular digits, so that five games fit on one line.
+const styles = StyleSheet.create({ text: { fontVariant: ['proportional-nums'] } });

@@ -36,7 +36,7 @@ function WatchHistoryRow(props: HistoryRowProps) {
             </Text>
           )}
         </View>
-        {match && <ScoreText match={match} fontSizes={{ regular: 17, long: 14 }} />}
+        {match && <ScoreText match={match} fontSizes={{ regular: 17, long: 13 }} />}
         <Text variant="tag" isSecondary>
           {details.filter(Boolean).join('\n')}
         </Text>

@@ -21,7 +21,11 @@ interface WatchScreenProps {
 /** A list whose first and last rows scroll to the center, and which a right swipe leaves. */
 export function WatchList({ header, children, onBack }: WatchScreenProps): ReactElement {
   const [{ height }, onLayout] = useLayoutSize(SMALLEST_WATCH);
-  const centeringHeight = (height - MIN_TARGET_SIZE) / 2;
+  // The first screenful is laid out for the smallest watch, and centered on a larger one.
+  const centeringStyle = {
+    paddingTop: Math.max(height - SMALLEST_WATCH.height, 0) / 2,
+    paddingBottom: (height - MIN_TARGET_SIZE) / 2,
+  };
   const backSwipe = Gesture.Pan()
     .withTestId('back-swipe')
     .runOnJS(true)
@@ -35,11 +39,8 @@ export function WatchList({ header, children, onBack }: WatchScreenProps): React
   return (
     <GestureDetector gesture={backSwipe} touchAction="pan-y">
       <View onLayout={onLayout} style={[styles.fill, { backgroundColor: useColors().background }]}>
-        <ScrollView
-          tabIndex={0}
-          contentContainerStyle={[styles.rows, { paddingBottom: centeringHeight }]}
-        >
-          <View style={[styles.header, { minHeight: centeringHeight - ROW_GAP }]}>{header}</View>
+        <ScrollView tabIndex={0} contentContainerStyle={[styles.rows, centeringStyle]}>
+          <View style={styles.header}>{header}</View>
           {children}
         </ScrollView>
       </View>
@@ -84,6 +85,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   rows: { gap: ROW_GAP, paddingHorizontal: '6%' },
   header: {
+    minHeight: (SMALLEST_WATCH.height - MIN_TARGET_SIZE) / 2 - ROW_GAP,
     alignItems: 'center',
     justifyContent: 'center',
     paddingTop: spacing.lg,
@@ -96,8 +98,10 @@ const styles = StyleSheet.create({
     top: 0,
     left: 0,
     right: 0,
+    minHeight: '40%',
+    justifyContent: 'flex-end',
     paddingTop: 26,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.md,
     paddingHorizontal: '19%',
     backgroundColor: fixedColors.warning,
     pointerEvents: 'none',
